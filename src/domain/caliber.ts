@@ -1,0 +1,88 @@
+import calibers from "../../assets/catalogs/calibers.json";
+import { compactText, foldText, removePunctuation, splitWords } from "../utils/search-text";
+
+type SearchEntry = {
+  name: string;
+  searchTexts: string[];
+};
+
+// Without its unit, "10mm" could also mean 10 Gauge.
+const REQUIRES_UNIT = /^\d{1,2}mm$/;
+
+// The catalogue writes "5.56" and "7.62x39" without the "mm" that a query may have in whole or part.
+const DIMENSION_WITH_UNIT = /(\d[.,x]\d+)\s*mm?\b/;
+
+/** Returns a key shared by spellings that differ only in case, spacing, punctuation or "mm". */
+const getSpellingKey = (spelling: string): string => {
+  const compactSpelling = foldText(spelling)
+    .replace(/\band\b/g, "")
+    .replace(/\s/g, "")
+    .replace(/^0\./, "");
+
+  // A decimal separator is significant: "12.70" is a diameter, "12/70" is a 12 Gauge shell.
+  const key = compactSpelling
+    .split(/(?<=\d)[.,](?=\d)/)
+    .map(removePunctuation)
+    .join(".");
+
+  return REQUIRES_UNIT.test(key) ? key : key.replace(/(\d)mm/g, "$1");
+};
+
+let namesBySpellingKey: Map<string, string> | undefined;
+
+const getNamesBySpellingKey = (): Map<string, string> => {
+  namesBySpellingKey ??= new Map(
+    calibers.flatMap(({ name, aliases }) =>
+      [name, ...aliases].map((spelling) => [getSpellingKey(spelling), name] as const),
+    ),
+  );
+  return namesBySpellingKey;
+};
+
+let searchEntries: SearchEntry[] | undefined;
+
+const getSearchEntries = (): SearchEntry[] => {
+  searchEntries ??= calibers.map(({ name, aliases }) => {
+    const spellings = [name, ...aliases];
+    // Spelling keys omit "mm", so indexing both forms finds "7mm rem" and "7 rem".
+    const searchTexts = [...spellings, ...spellings.map(getSpellingKey)].map(compactText);
+    return { name, searchTexts: [...new Set(searchTexts)] };
+  });
+  return searchEntries;
+};
+
+const findNames = (predicate: (searchText: string) => boolean): string[] =>
+  getSearchEntries()
+    .filter(({ searchTexts }) => searchTexts.some(predicate))
+    .map(({ name }) => name);
+
+/**
+ * Maps a known spelling to its catalogue name and returns any other `input` trimmed.
+ * It never matches by similarity, because similar names denote different cartridges.
+ */
+export const normalizeCaliber = (input: string): string =>
+  getNamesBySpellingKey().get(getSpellingKey(input)) ?? input.trim();
+
+/** Returns the key for comparing and grouping calibers. It is not for display. */
+export const getCaliberKey = (input: string): string => normalizeCaliber(input).toLowerCase();
+
+export const isSameCaliber = (first: string, second: string): boolean =>
+  getCaliberKey(first) === getCaliberKey(second);
+
+/**
+ * Returns the catalogue names whose name or alias matches `query`: the exact match, then prefix
+ * matches, then those containing every word. Each group keeps the catalogue's popularity order.
+ */
+export const searchCalibers = (query: string): string[] => {
+  const exactMatch = getNamesBySpellingKey().get(getSpellingKey(query));
+  const words = splitWords(foldText(query).replace(DIMENSION_WITH_UNIT, "$1")).map(compactText);
+  const prefix = words.join("");
+
+  return [
+    ...new Set([
+      ...(exactMatch === undefined ? [] : [exactMatch]),
+      ...findNames((text) => text.startsWith(prefix)),
+      ...findNames((text) => words.every((word) => text.includes(word))),
+    ]),
+  ];
+};
