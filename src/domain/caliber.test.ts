@@ -172,6 +172,10 @@ describe("searchCalibers", () => {
     expect(searchCalibers("45").slice(0, 3)).toEqual([".45 ACP", ".45 Colt", ".45-70 Government"]);
   });
 
+  it("ranks a name prefix above a more common alias prefix", () => {
+    expect(searchCalibers("7.62").slice(0, 3)).toEqual(["7.62x39", "7.62x51 NATO", "7.62x54R"]);
+  });
+
   it("matches words in any order", () => {
     expect(searchCalibers("special 44")).toEqual([".44 Special"]);
   });

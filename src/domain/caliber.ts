@@ -3,13 +3,14 @@ import { compactText, foldText, removePunctuation, splitWords } from "../utils/s
 
 type SearchEntry = {
   name: string;
+  compactName: string;
   searchTexts: string[];
 };
 
 // Without its unit, "10mm" could also mean 10 Gauge.
 const REQUIRES_UNIT = /^\d{1,2}mm$/;
 
-// The catalogue writes "5.56" and "7.62x39" without the "mm" that a query may have in whole or part.
+// The catalogue writes "5.56" and "7.62x39" without a unit; a query may add "mm" or just "m".
 const DIMENSION_WITH_UNIT = /(\d[.,x]\d+)\s*mm?\b/;
 
 /** Returns a key shared by spellings that differ only in case, spacing, punctuation or "mm". */
@@ -46,14 +47,14 @@ const getSearchEntries = (): SearchEntry[] => {
     const spellings = [name, ...aliases];
     // Spelling keys omit "mm", so indexing both forms finds "7mm rem" and "7 rem".
     const searchTexts = [...spellings, ...spellings.map(getSpellingKey)].map(compactText);
-    return { name, searchTexts: [...new Set(searchTexts)] };
+    return { name, compactName: compactText(name), searchTexts: [...new Set(searchTexts)] };
   });
   return searchEntries;
 };
 
-const findNames = (predicate: (searchText: string) => boolean): string[] =>
+const findNames = (predicate: (entry: SearchEntry) => boolean): string[] =>
   getSearchEntries()
-    .filter(({ searchTexts }) => searchTexts.some(predicate))
+    .filter(predicate)
     .map(({ name }) => name);
 
 /**
@@ -70,19 +71,22 @@ export const isSameCaliber = (first: string, second: string): boolean =>
   getCaliberKey(first) === getCaliberKey(second);
 
 /**
- * Returns the catalogue names whose name or alias matches `query`: the exact match, then prefix
- * matches, then those containing every word. Each group keeps the catalogue's popularity order.
+ * Returns the catalogue names that match `query`, ranked: exact spelling, name prefix, alias prefix,
+ * every word present. Names of equal rank keep the catalogue's popularity order.
  */
 export const searchCalibers = (query: string): string[] => {
   const exactMatch = getNamesBySpellingKey().get(getSpellingKey(query));
   const words = splitWords(foldText(query).replace(DIMENSION_WITH_UNIT, "$1")).map(compactText);
   const prefix = words.join("");
+  const hasPrefix = (text: string): boolean => text.startsWith(prefix);
+  const hasEveryWord = (text: string): boolean => words.every((word) => text.includes(word));
 
   return [
     ...new Set([
       ...(exactMatch === undefined ? [] : [exactMatch]),
-      ...findNames((text) => text.startsWith(prefix)),
-      ...findNames((text) => words.every((word) => text.includes(word))),
+      ...findNames(({ compactName }) => hasPrefix(compactName)),
+      ...findNames(({ searchTexts }) => searchTexts.some(hasPrefix)),
+      ...findNames(({ searchTexts }) => searchTexts.some(hasEveryWord)),
     ]),
   ];
 };
