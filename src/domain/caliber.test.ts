@@ -1,5 +1,5 @@
-import calibers from "../../assets/catalogs/calibers.json";
 import { getCaliberKey, isSameCaliber, normalizeCaliber, searchCalibers } from "./caliber";
+import calibers from "../../assets/catalogs/calibers.json";
 
 describe("normalizeCaliber", () => {
   it.each([
