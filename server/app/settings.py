@@ -6,6 +6,7 @@ from typing import Annotated, TypeVar
 from pydantic import Field, PositiveInt, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 KIB = 1024
 MIB = 1024 * KIB
@@ -42,7 +43,7 @@ class Settings(BaseSettings):
             raise ValueError("expected the form postgresql://user:password@host:5432/database")
         try:
             make_url(value)
-        except ValueError:
+        except ArgumentError:
             # The parser's own message can quote a part of the password.
             raise ValueError("expected a numeric port and a percent-encoded password") from None
         return value

@@ -1,3 +1,5 @@
+from dataclasses import dataclass
+
 from pydantic import Field, field_validator
 
 from app.schemas import Base64Text, RequestModel, ResponseModel, SafeInteger
@@ -34,7 +36,10 @@ class PutRecordsResponse(ResponseModel):
     )
 
 
-class StoredRecord(ResponseModel):
+# A dataclass, because validating 500 models takes as long as the query that reads them.
+# The fields are in the column order of SELECT_PAGE_SQL.
+@dataclass
+class StoredRecord:
     record_id: str
     updated_at: int
     deleted: bool

@@ -4,7 +4,7 @@ from sqlalchemy.orm import Session
 
 from app.errors import InvalidRequestError, VaultFullError
 from app.records.queries import SELECT_PAGE_SQL, UPSERT_RECORDS_SQL
-from app.records.schemas import ChangesResponse, PutRecordsRequest, PutRecordsResponse
+from app.records.schemas import ChangesResponse, PutRecordsRequest, PutRecordsResponse, StoredRecord
 from app.settings import Settings
 from app.vaults.auth import DeviceCredentials, get_authorized_vault
 
@@ -61,7 +61,7 @@ def get_changes(
         ).all()
 
     return ChangesResponse(
-        records=[row._asdict() for row in rows],
+        records=[StoredRecord(*row) for row in rows],
         has_more=bool(rows) and rows[-1].version < latest_version,
         latest_version=latest_version,
     )
