@@ -30,6 +30,10 @@ def get_admin_url() -> str:
     return os.environ.get("TEST_DATABASE_URL") or f"{LOCAL_POSTGRES_URL}/postgres"
 
 
+def generate_database_name() -> str:
+    return f"rangetally_temporary_{secrets.token_hex(6)}"
+
+
 def create_database(admin_url: str, database_name: str) -> None:
     with connect_database(admin_url) as connection:
         connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
@@ -67,7 +71,7 @@ def migrate_database(database_url: str) -> None:
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of a new, migrated database, and drop it on exit."""
     admin_url = get_admin_url()
-    database_name = f"rangetally_temporary_{secrets.token_hex(6)}"
+    database_name = generate_database_name()
     create_database(admin_url, database_name)
     try:
         database_url = replace_database_name(admin_url, database_name)
