@@ -85,6 +85,12 @@ def test_rejects_a_malformed_body(device, body):
     assert get_error(device.put_body(body)) == (422, "invalid_request")
 
 
+def test_rejects_an_object_with_too_many_fields_before_validating_each(device):
+    response = device.put_records([{f"field{index}": 1 for index in range(33)}])
+
+    assert response.json()["message"] == "body.records.0: Value error, field_count=33 exceeds 32"
+
+
 def test_error_message_truncates_a_long_field_name(device):
     response = device.put_records([build_record(**{"a" * 10_000: 1})])
 
