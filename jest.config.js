@@ -1,0 +1,36 @@
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "nativewind",
+  "@shopify/react-native-skia",
+  "@noble",
+  "fast-check",
+  "pure-rand",
+];
+
+const createProject = (platform, testFilePattern) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: "react-native-reanimated/jest/resolver.js",
+  roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test"],
+  testMatch: [testFilePattern],
+  testEnvironment: "<rootDir>/test/jest/environment.js",
+  setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+  setupFilesAfterEnv: ["<rootDir>/test/jest/setup.js"],
+  transform: { "\\.css$": "<rootDir>/test/jest/css-transformer.js" },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+});
+
+// Only tests that render depend on the platform, so the others run once.
+module.exports = {
+  projects: [createProject("ios", "**/*.test.{ts,tsx}"), createProject("android", "**/*.test.tsx")],
+  testTimeout: 60_000,
+};
