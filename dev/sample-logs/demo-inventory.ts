@@ -1,0 +1,102 @@
+import { subDays } from "date-fns/subDays";
+
+import { saveAmmoLot, saveFirearm } from "./factories";
+import type { Services } from "../../src/services/services";
+import { toDateString } from "../../src/utils/dates";
+
+export const writeDemoFirearms = async (services: Services) => ({
+  pistol: await saveFirearm(services, {
+    make: "Glock",
+    model: "19 Gen 5",
+    serial: "DEMO0482",
+    acquiredOn: "2023-04-15",
+    startingRounds: 1_200,
+    notes: "Steel night sights. Four magazines, numbered on the base plates.",
+  }),
+  rifle: await saveFirearm(services, {
+    make: "Daniel Defense",
+    model: "DDM4 V7",
+    nickname: "Match rifle",
+    type: "rifle",
+    caliber: "5.56 NATO",
+    serial: "DEMO7731",
+    acquiredOn: "2024-02-03",
+    startingRounds: 1_500,
+  }),
+  shotgun: await saveFirearm(services, {
+    make: "Mossberg",
+    model: "500",
+    type: "shotgun",
+    caliber: "12 Gauge",
+    acquiredOn: "2021-09-20",
+  }),
+  revolver: await saveFirearm(services, {
+    make: "Ruger",
+    model: "GP100",
+    type: "revolver",
+    caliber: ".357 Magnum",
+    additionalCalibers: [".38 Special"],
+    startingRounds: 600,
+  }),
+});
+
+export const writeDemoLots = async (services: Services) => {
+  const getDate = (daysAgo: number) =>
+    toDateString(subDays(services.adapters.clock.now(), daysAgo));
+
+  return {
+    depletedPistol: await saveAmmoLot(services, {
+      brand: "Winchester",
+      load: "USA FMJ",
+      grain: 115,
+      quantity: 2_000,
+      receivedOn: getDate(360),
+    }),
+    pistol: await saveAmmoLot(services, {
+      brand: "Federal",
+      load: "American Eagle",
+      grain: 124,
+      quantity: 2_000,
+      receivedOn: getDate(200),
+      notes: "Two cases on the top shelf of the cabinet.",
+    }),
+    reservePistol: await saveAmmoLot(services, {
+      brand: "CCI",
+      load: "Blazer Brass",
+      grain: 115,
+      quantity: 1_000,
+      receivedOn: getDate(38),
+    }),
+    rifle: await saveAmmoLot(services, {
+      caliber: "5.56 NATO",
+      brand: "PMC",
+      load: "X-TAC",
+      grain: 55,
+      quantity: 2_000,
+      receivedOn: getDate(355),
+    }),
+    matchRifle: await saveAmmoLot(services, {
+      caliber: "5.56 NATO",
+      brand: "Hornady",
+      load: "Frontier Match",
+      grain: 75,
+      quantity: 500,
+      receivedOn: getDate(350),
+    }),
+    shotgun: await saveAmmoLot(services, {
+      caliber: "12 Gauge",
+      brand: "Winchester",
+      load: "AA No. 8",
+      quantity: 1_000,
+      receivedOn: getDate(352),
+    }),
+    revolver: await saveAmmoLot(services, {
+      caliber: ".38 Special",
+      brand: "Magtech",
+      load: "LRN",
+      grain: 158,
+      quantity: 500,
+      receivedOn: getDate(358),
+    }),
+  };
+};

@@ -1,0 +1,88 @@
+import type { Services } from "../../src/services/services";
+import { toDateString } from "../../src/utils/dates";
+import type { AmmoLotInput, ReceiptInput } from "../../src/validation/ammo-forms";
+import type { FirearmInput } from "../../src/validation/firearm-form";
+import type { SessionInput, SessionLineInput } from "../../src/validation/session-form";
+
+/** Each factory saves through the services. Passing its result back in, changed, is an edit. */
+export type Saved<Input> = Input & { id: string };
+
+export const createId = (services: Services): string => services.adapters.crypto.createUuid();
+
+export const getToday = (services: Services): string => toDateString(services.adapters.clock.now());
+
+export const saveFirearm = async (
+  services: Services,
+  { id = createId(services), ...fields }: Partial<Saved<FirearmInput>> = {},
+): Promise<Saved<FirearmInput>> => {
+  const input: FirearmInput = {
+    make: "Glock",
+    model: "19",
+    caliber: "9mm Luger",
+    type: "pistol",
+    nickname: null,
+    serial: null,
+    acquiredOn: null,
+    startingRounds: 0,
+    additionalCalibers: [],
+    notes: "",
+    ...fields,
+  };
+  await services.firearms.saveFirearm(id, input);
+  return { ...input, id };
+};
+
+export const saveAmmoLot = async (
+  services: Services,
+  { id = createId(services), ...fields }: Partial<Saved<AmmoLotInput>> = {},
+): Promise<Saved<AmmoLotInput>> => {
+  const input: AmmoLotInput = {
+    caliber: "9mm Luger",
+    brand: "Federal",
+    quantity: 500,
+    receivedOn: getToday(services),
+    load: null,
+    grain: null,
+    notes: "",
+    ...fields,
+  };
+  await services.ammo.saveAmmoLot(id, input);
+  return { ...input, id };
+};
+
+export const saveReceipt = async (
+  services: Services,
+  lotId: string,
+  { id = createId(services), ...fields }: Partial<Saved<ReceiptInput>>,
+): Promise<Saved<ReceiptInput>> => {
+  const input: ReceiptInput = { quantity: 100, receivedOn: getToday(services), ...fields };
+  await services.stock.saveReceipt({ lotId, adjustmentId: id }, input);
+  return { ...input, id };
+};
+
+export const saveRecount = async (
+  services: Services,
+  lotId: string,
+  { id = createId(services), quantity }: { id?: string; quantity: number },
+): Promise<{ id: string }> => {
+  await services.stock.saveRecount({ lotId, adjustmentId: id }, { quantity });
+  return { id };
+};
+
+type LineFields = Pick<SessionLineInput, "firearmId" | "rounds"> & Partial<SessionLineInput>;
+type SessionFields = Partial<Saved<Omit<SessionInput, "lines">>> & { lines: LineFields[] };
+
+export const saveSession = async (
+  services: Services,
+  { id = createId(services), lines, ...fields }: SessionFields,
+): Promise<Saved<SessionInput>> => {
+  const input: SessionInput = {
+    startedAt: services.adapters.clock.now(),
+    location: null,
+    notes: "",
+    lines: lines.map((line) => ({ id: createId(services), lotId: null, ...line })),
+    ...fields,
+  };
+  await services.sessions.saveSession(id, input);
+  return { ...input, id };
+};

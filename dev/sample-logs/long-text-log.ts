@@ -1,0 +1,34 @@
+import { saveAmmoLot, saveFirearm, saveSession } from "./factories";
+import type { Services } from "../../src/services/services";
+
+const CALIBER = "6.5x55mm Swedish Mauser Ackley Improved, tight neck";
+const NOTES = "Česká zbrojovka parts, fitted in Plzeň. Bedded, lapped and recrowned. "
+  .repeat(6)
+  .trim();
+
+/** Records with long text and large counts, for checking layouts. */
+export const writeLongTextLog = async (services: Services): Promise<void> => {
+  const firearm = await saveFirearm(services, {
+    make: "Carl Gustafs Stads Gevärsfaktori Eskilstuna",
+    model: "Model 1896 Competition Conversion CG-63",
+    nickname: "Grandfather's three-hundred-metre competition rifle with the diopter sights",
+    type: "rifle",
+    caliber: CALIBER,
+    serial: "DEMO-0000000000-1111111111-2222222222-33",
+    startingRounds: 1_000_000,
+    notes: NOTES,
+  });
+  const lot = await saveAmmoLot(services, {
+    caliber: CALIBER,
+    brand: "Norma Precision Åmotfors Custom Shop",
+    load: "Golden Target hollow point boat tail, moly coated",
+    grain: 130,
+    quantity: 1_000_000,
+    notes: NOTES,
+  });
+  await saveSession(services, {
+    location: "Northern Counties Long Range Rifle and Pistol Association, upper firing point",
+    notes: NOTES,
+    lines: [{ firearmId: firearm.id, lotId: lot.id, rounds: 10_000 }],
+  });
+};

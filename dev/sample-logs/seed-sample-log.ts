@@ -1,0 +1,35 @@
+import { writeDemoLog } from "./demo-log";
+import { generateLog, LARGE_SCALE } from "./generate-log";
+import { insertLog } from "./insert-log";
+import { writeLongTextLog } from "./long-text-log";
+import { selectNumber } from "../../src/database/statements";
+import { type Services, startServices } from "../../src/services/services";
+import type { Adapters } from "../../src/types/adapters";
+import type { LaunchOptions } from "../launch-options";
+import { createFakeClock, type FakeClock } from "../stand-ins/fake-clock";
+
+const LOG_WRITERS = {
+  demo: writeDemoLog,
+  "long-text": writeLongTextLog,
+  large: (services: Services, clock: FakeClock) =>
+    insertLog(services.database, generateLog({ seed: 1, scale: LARGE_SCALE, now: clock.now() })),
+};
+
+/** Fills the database of a sample log on its first launch. */
+export const seedSampleLog = async (
+  adapters: Adapters,
+  log: LaunchOptions["log"],
+): Promise<void> => {
+  if (log === "empty") {
+    return;
+  }
+  const clock = createFakeClock(adapters.clock.now());
+  const services = await startServices({ ...adapters, clock });
+  const rowCount = await services.database.read((sql) =>
+    selectNumber(sql, "SELECT count(*) FROM firearms"),
+  );
+  if (rowCount === 0) {
+    await LOG_WRITERS[log](services, clock);
+  }
+  await services.stop();
+};

@@ -1,0 +1,4 @@
+import { CORE_LOG_MIGRATION } from "./001-core-log";
+
+/** Append only: a migration that has shipped in a release must never change. */
+export const MIGRATIONS = [CORE_LOG_MIGRATION];

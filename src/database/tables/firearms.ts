@@ -1,0 +1,54 @@
+import type { SqlExecutor } from "../../types/adapters";
+import type { FirearmFields } from "../../types/records";
+import type { FirearmWithRounds } from "../../types/views";
+import { markRecordDeleted, type RecordWrite, upsertRecord } from "../record-writes";
+import { selectColumn, selectNumber, selectRow } from "../statements";
+
+type FirearmRow = Omit<FirearmWithRounds, "additionalCalibers"> & { additionalCalibers: string };
+
+const SELECT_FIREARMS = `
+  SELECT firearms.*,
+    startingRounds + (SELECT total(rounds) FROM sessionLines WHERE firearmId = firearms.id)
+      AS totalRounds
+  FROM firearms
+  WHERE deletedAt IS NULL`;
+
+const parseRow = (row: FirearmRow): FirearmWithRounds => ({
+  ...row,
+  additionalCalibers: JSON.parse(row.additionalCalibers) as string[],
+});
+
+export const listFirearms = async (sql: SqlExecutor): Promise<FirearmWithRounds[]> =>
+  (await sql.selectRows<FirearmRow>(SELECT_FIREARMS)).map(parseRow);
+
+export const findFirearm = async (
+  sql: SqlExecutor,
+  id: string,
+): Promise<FirearmWithRounds | null> => {
+  const row = await selectRow<FirearmRow>(sql, `${SELECT_FIREARMS} AND id = $id`, { $id: id });
+  return row && parseRow(row);
+};
+
+export const countFirearms = (sql: SqlExecutor): Promise<number> =>
+  selectNumber(sql, "SELECT count(*) FROM firearms WHERE deletedAt IS NULL");
+
+export const listFirearmCalibers = (sql: SqlExecutor): Promise<string[]> =>
+  selectColumn(
+    sql,
+    `SELECT caliber FROM firearms WHERE deletedAt IS NULL
+     UNION
+     SELECT value FROM firearms, json_each(additionalCalibers) WHERE deletedAt IS NULL`,
+  );
+
+export const upsertFirearm = (
+  sql: SqlExecutor,
+  write: RecordWrite,
+  fields: FirearmFields,
+): Promise<void> =>
+  upsertRecord(sql, "firearms", write, {
+    ...fields,
+    additionalCalibers: JSON.stringify(fields.additionalCalibers),
+  });
+
+export const markFirearmDeleted = (sql: SqlExecutor, write: RecordWrite): Promise<void> =>
+  markRecordDeleted(sql, "firearms", write, { serial: null, notes: "" });

@@ -1,0 +1,84 @@
+import { acceptsCaliber } from "./firearm";
+import { exceedsStock, getQuantityOnHand, getStockDeltas } from "./inventory";
+import { sumRounds } from "./session";
+import type { Firearm, SessionLine, Timestamp } from "../types/records";
+import type { AmmoLotWithStock } from "../types/views";
+import { getOnlyItem } from "../utils/collections";
+import { parseWholeNumber } from "../utils/parse-number";
+import { type SessionLineValues, UNSELECTED } from "../validation/session-form";
+
+/** What the lines of a session form can refer to. */
+export type LineOptions = {
+  firearms: Firearm[];
+  lots: AmmoLotWithStock[];
+  /** By firearm id. */
+  lastUsedLotIds: Map<string, string | null>;
+  /** The time of each lot's latest recount, by lot id. */
+  recountTimes: Map<string, Timestamp>;
+};
+
+export type LineDraft = Omit<SessionLineValues, "id">;
+
+export type StockPreview = {
+  /** On hand without this session. */
+  before: number;
+  after: number;
+  /** The change that saving makes to the lot's current balance. */
+  delta: number;
+  isShort: boolean;
+};
+
+export const listCompatibleLots = (options: LineOptions, firearmId: string): AmmoLotWithStock[] => {
+  const firearm = options.firearms.find(({ id }) => id === firearmId);
+  return firearm ? options.lots.filter((lot) => acceptsCaliber(firearm, lot.caliber)) : [];
+};
+
+/** Picks the preferred lot while it has stock, or the only candidate. Otherwise the owner chooses. */
+export const getDefaultLotId = (
+  options: LineOptions,
+  firearmId: string,
+  preferredLotId = options.lastUsedLotIds.get(firearmId),
+): string | null => {
+  const lots = listCompatibleLots(options, firearmId).filter((lot) => lot.quantityOnHand > 0);
+  const preferredLot = lots.find((lot) => lot.id === preferredLotId);
+  if (preferredLot) {
+    return preferredLot.id;
+  }
+  return lots.length > 1 ? UNSELECTED : (lots[0]?.id ?? null);
+};
+
+export const createLineDraft = (options: LineOptions, requestedFirearmId?: string): LineDraft => {
+  const firearmId = requestedFirearmId ?? getOnlyItem(options.firearms)?.id;
+  return firearmId
+    ? { firearmId, lotId: getDefaultLotId(options, firearmId), rounds: "" }
+    : { firearmId: UNSELECTED, lotId: UNSELECTED, rounds: "" };
+};
+
+/** Leaves out firearms that are gone, and replaces lots that are gone or empty. */
+export const repeatLines = (options: LineOptions, lines: SessionLine[]): LineDraft[] =>
+  lines
+    .filter((line) => options.firearms.some(({ id }) => id === line.firearmId))
+    .map(({ firearmId, lotId, rounds }) => ({
+      firearmId,
+      lotId: lotId === null ? null : getDefaultLotId(options, firearmId, lotId),
+      rounds: String(rounds),
+    }));
+
+/** Rounds that are not a whole number yet count as 0. */
+export const parseDraftRounds = (line: LineDraft): number => parseWholeNumber(line.rounds) ?? 0;
+
+export const getStockPreview = (
+  lot: AmmoLotWithStock,
+  savedLines: SessionLine[],
+  drafts: LineDraft[],
+): StockPreview => {
+  const lines = drafts.map((draft) => ({ lotId: draft.lotId, rounds: parseDraftRounds(draft) }));
+  const delta = getStockDeltas(savedLines, lines).get(lot.id) ?? 0;
+  const savedRounds = sumRounds(savedLines.filter((line) => line.lotId === lot.id));
+  return {
+    before: getQuantityOnHand(lot.balance + savedRounds),
+    after: getQuantityOnHand(lot.balance + delta),
+    delta,
+    isShort: exceedsStock(lot.balance, delta),
+  };
+};

@@ -1,0 +1,74 @@
+import { createStockedLog } from "../../../test/support/stocked-log";
+import {
+  getAdjustmentLog,
+  getQuantityOnHand,
+  saveReceipt,
+  saveRecount,
+} from "../../../test/support/test-services";
+
+it("adds a receipt to the lot", async () => {
+  const { services, lot } = await createStockedLog({ quantity: 500 });
+
+  await saveReceipt(services, lot.id, { quantity: 250 });
+
+  expect(await getQuantityOnHand(services, lot)).toBe(750);
+});
+
+it("refuses a receipt dated tomorrow", async () => {
+  const { services, lot } = await createStockedLog();
+
+  await expect(saveReceipt(services, lot.id, { receivedOn: "2026-10-16" })).rejects.toMatchObject({
+    userMessage: "The date can't be in the future",
+  });
+});
+
+it("moves the lot's date with its first receipt", async () => {
+  const { services, lot } = await createStockedLog();
+  const { firstReceipt } = await services.ammo.loadAmmoForm(lot.id);
+
+  await saveReceipt(services, lot.id, { id: firstReceipt.id, receivedOn: "2026-03-01" });
+
+  expect((await services.ammo.loadAmmoForm(lot.id)).lot.receivedOn).toBe("2026-03-01");
+});
+
+it("refuses to delete a receipt whose rounds were fired", async () => {
+  const { services, lot, logRounds } = await createStockedLog({ quantity: 100 });
+  const receipt = await saveReceipt(services, lot.id, { quantity: 100 });
+  await logRounds(150);
+
+  await expect(
+    services.stock.deleteAdjustment({ lotId: lot.id, adjustmentId: receipt.id }),
+  ).rejects.toMatchObject({
+    userMessage: "That would leave this lot 50 rounds short of what was taken from it",
+  });
+});
+
+it("writes a recount as its difference from the balance", async () => {
+  const { services, lot } = await createStockedLog({ quantity: 500 });
+
+  await saveRecount(services, lot.id, { quantity: 350 });
+
+  expect(await getAdjustmentLog(services, lot)).toEqual([
+    ["manual", -150],
+    ["received", 500],
+  ]);
+});
+
+it("keeps later sessions deducted when a recount is corrected", async () => {
+  const { services, lot, logRounds } = await createStockedLog({ quantity: 500 });
+  const recount = await saveRecount(services, lot.id, { quantity: 350 });
+  await logRounds(100);
+
+  await saveRecount(services, lot.id, { id: recount.id, quantity: 400 });
+
+  expect(await getQuantityOnHand(services, lot)).toBe(300);
+});
+
+it("undoes a recount when it is deleted", async () => {
+  const { services, lot } = await createStockedLog({ quantity: 500 });
+  const recount = await saveRecount(services, lot.id, { quantity: 350 });
+
+  await services.stock.deleteAdjustment({ lotId: lot.id, adjustmentId: recount.id });
+
+  expect(await getQuantityOnHand(services, lot)).toBe(500);
+});

@@ -1,0 +1,66 @@
+import {
+  findAdjustment,
+  markAdjustmentDeleted,
+  upsertAdjustment,
+} from "../../database/tables/ammo-adjustments";
+import { findAmmoLot, updateLotReceivedOn } from "../../database/tables/ammo-lots";
+import type { AmmoAdjustment } from "../../types/records";
+import type { AmmoLotWithStock } from "../../types/views";
+import type { ReceiptInput, RecountInput } from "../../validation/ammo-forms";
+import type { ServiceContext } from "../service-context";
+import { assertCorrectionAllowed, requireAmmoLot, writeReceipt } from "./write-stock";
+
+export type AdjustmentKey = { lotId: string; adjustmentId: string };
+
+export type AdjustmentFormData = { lot: AmmoLotWithStock; adjustment: AmmoAdjustment | null };
+
+/** Returns the change in the lot's balance when `quantity` is saved as the recount. */
+export const getRecountChange = (
+  { lot, adjustment }: AdjustmentFormData,
+  quantity: number,
+): number => quantity - (adjustment?.countedQuantity ?? lot.balance);
+
+/** Receipts and recounts. Each write resolves with the lot as it is afterwards. */
+export const createStockService = ({ database, clock }: ServiceContext) => ({
+  loadAdjustmentForm: (key: AdjustmentKey): Promise<AdjustmentFormData | null> =>
+    database.read(async (sql) => {
+      const lot = await findAmmoLot(sql, key.lotId);
+      return lot && { lot, adjustment: await findAdjustment(sql, key.adjustmentId) };
+    }),
+
+  saveReceipt: (key: AdjustmentKey, input: ReceiptInput): Promise<AmmoLotWithStock> =>
+    database.write(async (sql) => {
+      const now = clock.now();
+      const lot = await requireAmmoLot(sql, key.lotId);
+      await writeReceipt(sql, { id: key.adjustmentId, now }, lot, input);
+      if (key.adjustmentId === lot.firstReceiptId && input.receivedOn !== lot.receivedOn) {
+        await updateLotReceivedOn(sql, { id: lot.id, now }, input.receivedOn);
+      }
+      return requireAmmoLot(sql, lot.id);
+    }),
+
+  saveRecount: (key: AdjustmentKey, { quantity }: RecountInput): Promise<AmmoLotWithStock> =>
+    database.write(async (sql) => {
+      const write = { id: key.adjustmentId, now: clock.now() };
+      const lot = await requireAmmoLot(sql, key.lotId);
+      const adjustment = await findAdjustment(sql, key.adjustmentId);
+      const change = getRecountChange({ lot, adjustment }, quantity);
+      assertCorrectionAllowed(lot, change);
+      await upsertAdjustment(sql, write, {
+        lotId: lot.id,
+        reason: "manual",
+        delta: (adjustment?.delta ?? 0) + change,
+        countedQuantity: quantity,
+        at: adjustment?.at ?? write.now,
+      });
+      return requireAmmoLot(sql, lot.id);
+    }),
+
+  deleteAdjustment: (key: AdjustmentKey): Promise<AmmoLotWithStock> =>
+    database.write(async (sql) => {
+      const adjustment = await findAdjustment(sql, key.adjustmentId);
+      assertCorrectionAllowed(await requireAmmoLot(sql, key.lotId), -(adjustment?.delta ?? 0));
+      await markAdjustmentDeleted(sql, { id: key.adjustmentId, now: clock.now() });
+      return requireAmmoLot(sql, key.lotId);
+    }),
+});

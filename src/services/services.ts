@@ -1,0 +1,26 @@
+import { openDatabase } from "../database/database";
+import type { Adapters } from "../types/adapters";
+import { createAmmoService } from "./ammo/ammo-service";
+import { createStockService } from "./ammo/stock-service";
+import { createFirearmService } from "./firearms/firearm-service";
+import { createHomeService } from "./home/home-service";
+import { createSessionService } from "./sessions/session-service";
+
+/** Opens and migrates the database, and builds every use case on it. */
+export const startServices = async (adapters: Adapters) => {
+  const database = await openDatabase(adapters.database);
+  const context = { ...adapters, database };
+
+  return {
+    adapters,
+    database,
+    home: createHomeService(context),
+    firearms: createFirearmService(context),
+    ammo: createAmmoService(context),
+    stock: createStockService(context),
+    sessions: createSessionService(context),
+    stop: database.close,
+  };
+};
+
+export type Services = Awaited<ReturnType<typeof startServices>>;

@@ -1,0 +1,54 @@
+import { validateLines } from "./validate-lines";
+import type { RecordWrite } from "../../database/record-writes";
+import { updateDeductionTimes, upsertAdjustment } from "../../database/tables/ammo-adjustments";
+import { replaceSessionLines } from "../../database/tables/session-lines";
+import { findSession, markSessionDeleted, upsertSession } from "../../database/tables/sessions";
+import { assertSessionStartAllowed } from "../../domain/date-rules";
+import { getStockDeltas } from "../../domain/inventory";
+import type { CryptoAdapter, SqlExecutor } from "../../types/adapters";
+import type { SessionInput } from "../../validation/session-form";
+
+type StockChange = { deltas: Map<string, number>; reason: "session" | "sessionEdit" };
+
+const writeAdjustments = async (
+  sql: SqlExecutor,
+  { id: sessionId, now }: RecordWrite,
+  { deltas, reason }: StockChange,
+  crypto: CryptoAdapter,
+): Promise<void> => {
+  for (const [lotId, delta] of deltas) {
+    const write = { id: crypto.createUuid(), now };
+    await upsertAdjustment(sql, write, { lotId, delta, reason, sessionId, at: now });
+  }
+};
+
+/** Writing the same input again changes no count, so a repeated save is harmless. */
+export const writeSession = async (
+  sql: SqlExecutor,
+  write: RecordWrite,
+  { lines, ...fields }: SessionInput,
+  crypto: CryptoAdapter,
+): Promise<void> => {
+  assertSessionStartAllowed(fields.startedAt, write.now);
+  const saved = await findSession(sql, write.id);
+  const savedLines = saved?.lines ?? [];
+  const validatedLines = await validateLines(sql, lines, savedLines);
+
+  await upsertSession(sql, write, fields);
+  await replaceSessionLines(sql, write.id, validatedLines);
+  const deltas = getStockDeltas(savedLines, lines);
+  await writeAdjustments(sql, write, { deltas, reason: saved ? "sessionEdit" : "session" }, crypto);
+  await updateDeductionTimes(sql, write.id, fields.startedAt);
+};
+
+export const writeSessionDeletion = async (
+  sql: SqlExecutor,
+  write: RecordWrite,
+  crypto: CryptoAdapter,
+): Promise<void> => {
+  const savedLines = (await findSession(sql, write.id))?.lines ?? [];
+  await markSessionDeleted(sql, write);
+  await replaceSessionLines(sql, write.id, []);
+  const deltas = getStockDeltas(savedLines, []);
+  await writeAdjustments(sql, write, { deltas, reason: "sessionEdit" }, crypto);
+};

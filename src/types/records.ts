@@ -1,0 +1,83 @@
+/** A calendar date as `YYYY-MM-DD`. It has no time zone, so it reads the same everywhere. */
+export type DateString = string;
+
+/** Milliseconds since the Unix epoch. */
+export type Timestamp = number;
+
+export type RecordMetadata = {
+  id: string;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+  deletedAt: Timestamp | null;
+};
+
+export const FIREARM_TYPES = ["pistol", "revolver", "rifle", "shotgun", "other"] as const;
+export type FirearmType = (typeof FIREARM_TYPES)[number];
+
+export type FirearmFields = {
+  make: string;
+  model: string;
+  caliber: string;
+  additionalCalibers: string[];
+  type: FirearmType;
+  nickname: string | null;
+  serial: string | null;
+  acquiredOn: DateString | null;
+  startingRounds: number;
+  notes: string;
+};
+export type Firearm = RecordMetadata & FirearmFields;
+
+export type AmmoLotFields = {
+  caliber: string;
+  brand: string;
+  load: string | null;
+  grain: number | null;
+  receivedOn: DateString;
+  notes: string;
+  /** The receipt that the lot's own form edits. It does not exist while its quantity is 0. */
+  firstReceiptId: string;
+};
+export type AmmoLot = RecordMetadata & AmmoLotFields;
+
+export type AdjustmentReason = "received" | "session" | "manual" | "sessionEdit";
+
+export type AmmoAdjustmentFields = {
+  lotId: string;
+  delta: number;
+  reason: AdjustmentReason;
+  at: Timestamp;
+  /** Set for `session` and `sessionEdit`. */
+  sessionId: string | null;
+  /** Set for `received`. */
+  receivedOn: DateString | null;
+  /** Set for `manual`. */
+  countedQuantity: number | null;
+};
+export type AmmoAdjustment = RecordMetadata & AmmoAdjustmentFields;
+
+export type SessionFields = {
+  startedAt: Timestamp;
+  location: string | null;
+  notes: string;
+};
+export type Session = RecordMetadata & SessionFields;
+
+export type SessionLine = {
+  id: string;
+  sessionId: string;
+  firearmId: string;
+  /** Null for "no tracked lot". */
+  lotId: string | null;
+  caliber: string;
+  rounds: number;
+};
+
+export const MAINTENANCE_KINDS = [
+  "cleaning",
+  "repair",
+  "partReplacement",
+  "inspection",
+  "other",
+] as const;
+export type MaintenanceKind = (typeof MAINTENANCE_KINDS)[number];

@@ -1,0 +1,3 @@
+/** Joins the parts that are present with a middle dot. */
+export const joinDetails = (...parts: (string | null | false | undefined)[]): string =>
+  parts.filter(Boolean).join(" · ");

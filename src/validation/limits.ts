@@ -1,0 +1,10 @@
+export const LIMITS = {
+  nameLength: 60,
+  serialLength: 40,
+  textLength: 120,
+  notesLength: 5_000,
+  quantity: 1_000_000,
+  grain: 10_000,
+  lineRounds: 10_000,
+  sessionLines: 50,
+} as const;

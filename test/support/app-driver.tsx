@@ -1,0 +1,59 @@
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import { App } from "../../src/app/App";
+import { dismissOverlay } from "../../src/hooks/overlay-store";
+
+jest.useFakeTimers();
+
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  dismissOverlay();
+  AppState.currentState = "active";
+  AppState.addEventListener.mockImplementation((type, listener) => {
+    if (type === "change") {
+      appStateListeners.add(listener);
+    }
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+export const renderApp = async (adapters) => {
+  await render(<App adapters={adapters} />);
+  await screen.findAllByRole("heading");
+};
+
+export const press = async (name, role = "button") =>
+  userEvent.press(await screen.findByRole(role, { name }));
+
+export const openTab = (name) => press(name, "tab");
+
+export const fill = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const pickDate = async (fieldName, text) => {
+  await press(fieldName);
+  await fill("Picker value", text);
+  await press("Done");
+};
+
+export const setAppState = (state) =>
+  act(() => {
+    AppState.currentState = state;
+    appStateListeners.forEach((listener) => listener(state));
+  });
+
+export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+export const expectNoText = (text) => expect(screen.queryByText(text)).not.toBeOnTheScreen();
+
+export const expectLabel = async (label) =>
+  expect(await screen.findByLabelText(label)).toBeOnTheScreen();

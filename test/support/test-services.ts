@@ -1,0 +1,43 @@
+import { calendarDatePicker } from "../../dev/stand-ins/calendar-date-picker";
+import { createFakeClock } from "../../dev/stand-ins/fake-clock";
+import { instrumentDatabase } from "../../dev/stand-ins/instrumented-database";
+import { nodeCrypto } from "../../dev/stand-ins/node-crypto";
+import { createMemoryDatabase } from "../../dev/stand-ins/node-database";
+import { startServices } from "../../src/services/services";
+
+export * from "../../dev/sample-logs/factories";
+
+/** The clock starts at noon, local time, on 15 October 2026. */
+export const createTestAdapters = (overrides = {}) => ({
+  database: instrumentDatabase(createMemoryDatabase()),
+  clock: createFakeClock("2026-10-15T12:00"),
+  crypto: nodeCrypto,
+  datePicker: calendarDatePicker,
+  ...overrides,
+});
+
+export const createTestServices = (overrides = {}) => startServices(createTestAdapters(overrides));
+
+export const toTimestamp = (localTime) => new Date(localTime).getTime();
+
+export const getQuantityOnHand = async (services, lot) =>
+  (await services.ammo.loadAmmoDetail(lot.id, 1)).lot.quantityOnHand;
+
+export const getTotalRounds = async (services, firearm) =>
+  (await services.firearms.loadFirearm(firearm.id)).totalRounds;
+
+/** Returns `[reason, delta]` pairs, newest first. */
+export const getAdjustmentLog = async (services, lot) =>
+  (await services.ammo.loadAmmoDetail(lot.id, 100)).adjustments.map(({ reason, delta }) => [
+    reason,
+    delta,
+  ]);
+
+export const selectRows = (services, statement) =>
+  services.database.read((sql) => sql.selectRows(statement));
+
+/** Returns `session` with `changes` applied to its first line. */
+export const changeFirstLine = (session, changes) => ({
+  ...session,
+  lines: [{ ...session.lines[0], ...changes }, ...session.lines.slice(1)],
+});
