@@ -1,0 +1,38 @@
+import { DarkTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { TabNavigator } from "./TabNavigator";
+import { dismissOverlay } from "../hooks/overlay-store";
+import { AmmoDetailScreen } from "../screens/ammo-detail/AmmoDetailScreen";
+import { AmmoFormScreen } from "../screens/ammo-form/AmmoFormScreen";
+import { FirearmDetailScreen } from "../screens/firearm-detail/FirearmDetailScreen";
+import { FirearmFormScreen } from "../screens/firearm-form/FirearmFormScreen";
+import { SessionDetailScreen } from "../screens/session-detail/SessionDetailScreen";
+import { SessionFormScreen } from "../screens/session-form/SessionFormScreen";
+import { StockAdjustmentScreen } from "../screens/stock-adjustment/StockAdjustmentScreen";
+import { COLORS } from "../theme/tokens";
+import type { StackParams } from "../types/navigation";
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: COLORS.background, card: COLORS.background },
+};
+
+export const RootNavigator = () => (
+  // A sheet or dialog belongs to the screen that opened it.
+  <NavigationContainer theme={THEME} onStateChange={dismissOverlay}>
+    <Stack.Navigator screenOptions={{ headerShown: false, title: "RangeTally" }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="FirearmDetail" component={FirearmDetailScreen} />
+      <Stack.Screen name="FirearmForm" component={FirearmFormScreen} />
+      <Stack.Screen name="AmmoDetail" component={AmmoDetailScreen} />
+      <Stack.Screen name="AmmoForm" component={AmmoFormScreen} />
+      <Stack.Screen name="ReceiptForm" component={StockAdjustmentScreen} />
+      <Stack.Screen name="RecountForm" component={StockAdjustmentScreen} />
+      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="SessionForm" component={SessionFormScreen} />
+    </Stack.Navigator>
+  </NavigationContainer>
+);

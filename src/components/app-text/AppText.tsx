@@ -1,0 +1,47 @@
+import { Text, type TextProps } from "react-native";
+
+import { type ColorName, COLORS } from "../../theme/tokens";
+
+// The display sizes are large already, so they grow less with the system's text size.
+const VARIANTS = {
+  hero: { className: "font-display text-hero", maxScale: 1.3 },
+  title: { className: "font-display text-title", maxScale: 1.3 },
+  heading: { className: "font-display text-heading", maxScale: 1.4 },
+  name: { className: "font-display text-name", maxScale: 1.7 },
+  section: { className: "font-display text-section", maxScale: 1.7 },
+  badge: { className: "font-display text-badge", maxScale: 1.7 },
+  input: { className: "font-body text-input", maxScale: 2 },
+  body: { className: "font-body text-body", maxScale: 2 },
+  meta: { className: "font-body text-meta", maxScale: 2 },
+  label: { className: "font-body text-label uppercase", maxScale: 2 },
+};
+
+const GLOW_STYLE = {
+  textShadowColor: `${COLORS.primary}59`,
+  textShadowOffset: { width: 0, height: 0 },
+  textShadowRadius: 6,
+};
+
+export type TextVariant = keyof typeof VARIANTS;
+
+type Props = Omit<TextProps, "style"> & {
+  variant?: TextVariant;
+  color?: ColorName;
+  hasGlow?: boolean;
+  className?: string;
+};
+
+export const AppText = ({
+  variant = "body",
+  color = "foreground",
+  hasGlow = false,
+  className = "",
+  ...textProps
+}: Props) => (
+  <Text
+    className={`${VARIANTS[variant].className} ${className}`}
+    style={[{ color: COLORS[color] }, hasGlow && GLOW_STYLE]}
+    maxFontSizeMultiplier={VARIANTS[variant].maxScale}
+    {...textProps}
+  />
+);

@@ -1,0 +1,41 @@
+import { showToast } from "../../hooks/toast-store";
+import { getUserMessage } from "../../utils/errors";
+import { Button } from "../button/Button";
+import { requestConfirmation } from "../dialog/request-confirmation";
+
+export type DeleteButtonProps = {
+  label: string;
+  question: string;
+  /** What will happen to counts and history. */
+  consequence: string;
+  onDelete: () => Promise<unknown>;
+  onDeleted: () => void;
+};
+
+export const DeleteButton = ({
+  label,
+  question,
+  consequence,
+  onDelete,
+  onDeleted,
+}: DeleteButtonProps) => {
+  const confirmAndDelete = async () => {
+    const isConfirmed = await requestConfirmation({
+      title: question,
+      message: consequence,
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    try {
+      await onDelete();
+      onDeleted();
+    } catch (error) {
+      showToast(getUserMessage(error, "Couldn't delete it. Nothing was changed."), "error");
+    }
+  };
+
+  return <Button variant="destructive" label={label} onPress={confirmAndDelete} className="mt-6" />;
+};

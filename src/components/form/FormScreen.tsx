@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import type { FieldValues } from "react-hook-form";
+
+import { FormScrollView } from "./FormScrollView";
+import { type SubmissionOptions, useFormSubmission } from "./use-form-submission";
+import { Button } from "../button/Button";
+import { DeleteButton, type DeleteButtonProps } from "../delete-button/DeleteButton";
+import { StackScreen } from "../screen/StackScreen";
+
+type Props<Values extends FieldValues, Input, Result> = SubmissionOptions<Values, Input, Result> & {
+  title: string;
+  saveLabel: string;
+  savingLabel?: string;
+  /** Shown beside the save button. */
+  summary?: ReactNode;
+  /** For a record that has no detail screen to delete it from. */
+  deletion?: DeleteButtonProps | null;
+  children: ReactNode;
+};
+
+export const FormScreen = <Values extends FieldValues, Input, Result>({
+  title,
+  saveLabel,
+  savingLabel = "Saving…",
+  summary,
+  deletion,
+  children,
+  ...submissionOptions
+}: Props<Values, Input, Result>) => {
+  const { submit, isSubmitting, markFinished } = useFormSubmission(submissionOptions);
+
+  return (
+    <StackScreen
+      title={title}
+      actions={
+        <>
+          {summary}
+          <Button
+            label={isSubmitting ? savingLabel : saveLabel}
+            isDisabled={isSubmitting}
+            onPress={submit}
+            className="grow"
+          />
+        </>
+      }
+    >
+      <FormScrollView>
+        {children}
+        {deletion && (
+          <DeleteButton
+            {...deletion}
+            onDeleted={() => {
+              markFinished();
+              deletion.onDeleted();
+            }}
+          />
+        )}
+      </FormScrollView>
+    </StackScreen>
+  );
+};

@@ -1,0 +1,70 @@
+import type { FieldValues } from "react-hook-form";
+
+import { FieldFrame } from "./FieldFrame";
+import { SelectField, useSelectController } from "./SelectField";
+import type { FieldProps } from "./TextField";
+import { useServices } from "../../hooks/use-services";
+import type { DateString } from "../../types/records";
+import { toDateString } from "../../utils/dates";
+import { formatRelativeDate, toDate } from "../../utils/format-date";
+import { RadioChips } from "../chip/RadioChips";
+import { type CaliberSuggestions, requestCaliber } from "../sheet/request-caliber";
+import { requestDate } from "../sheet/request-date";
+
+/** Picks a calendar date up to today. */
+export const DateField = <Values extends FieldValues, Input>(
+  props: FieldProps<Values, Input> & { isClearable?: boolean },
+) => {
+  const { clock, datePicker } = useServices().adapters;
+
+  const requestDateString = async (value: DateString | null) => {
+    const now = clock.now();
+    const date = await requestDate(datePicker, props.label, {
+      mode: "date",
+      value: toDate(value ?? now),
+      maximumDate: toDate(now),
+    });
+    return date && toDateString(date);
+  };
+
+  return (
+    <SelectField
+      formatValue={(value: DateString | null) => value && formatRelativeDate(value, clock.now())}
+      requestValue={requestDateString}
+      {...props}
+    />
+  );
+};
+
+export const CaliberField = <Values extends FieldValues, Input>({
+  suggestions,
+  ...props
+}: Omit<FieldProps<Values, Input>, "label"> & { suggestions: CaliberSuggestions }) => (
+  <SelectField
+    label="Caliber"
+    placeholder="Choose or type"
+    formatValue={(caliber: string) => caliber || null}
+    requestValue={(caliber) => requestCaliber(suggestions, caliber)}
+    {...props}
+  />
+);
+
+export const RadioField = <Values extends FieldValues, Input>({
+  form,
+  name,
+  labelsByValue,
+  ...frameProps
+}: FieldProps<Values, Input> & { labelsByValue: Record<string, string> }) => {
+  const { frameRef, value, onChange, error } = useSelectController(form, name);
+
+  return (
+    <FieldFrame ref={frameRef} error={error} {...frameProps}>
+      <RadioChips
+        label={frameProps.label}
+        labelsByValue={labelsByValue}
+        value={value}
+        onChange={onChange}
+      />
+    </FieldFrame>
+  );
+};

@@ -1,0 +1,12 @@
+import { Rect } from "react-native-svg";
+
+import { COLORS } from "../../theme/tokens";
+import { TiledPattern } from "../tiled-pattern/TiledPattern";
+
+const TILE_WIDTH = 256;
+
+export const Scanlines = () => (
+  <TiledPattern tileWidth={TILE_WIDTH} tileHeight={3}>
+    <Rect width={TILE_WIDTH} height={1} fill={COLORS.background} fillOpacity={0.06} />
+  </TiledPattern>
+);

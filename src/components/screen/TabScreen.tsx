@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { ScreenFrame } from "./ScreenFrame";
+import { AppText } from "../app-text/AppText";
+
+type Props = { title: string; hasCursor?: boolean; children: ReactNode; actions?: ReactNode };
+
+export const TabScreen = ({ title, hasCursor = false, children, actions }: Props) => (
+  <ScreenFrame
+    isAboveTabBar
+    actions={actions}
+    header={
+      <View className="min-h-14 flex-row items-center gap-1 pl-4 pr-1">
+        <AppText role="heading" variant="title" color="primary" hasGlow className="uppercase">
+          {title}
+        </AppText>
+        {hasCursor && <View className="h-5 w-3 bg-primary" />}
+      </View>
+    }
+  >
+    {children}
+  </ScreenFrame>
+);

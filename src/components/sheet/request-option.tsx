@@ -1,0 +1,75 @@
+import { type ReactNode, useState } from "react";
+import { FlatList, View } from "react-native";
+
+import { Sheet } from "./Sheet";
+import { openOverlay } from "../../hooks/overlay-store";
+import { matchesQuery } from "../../utils/search-text";
+import { AppText } from "../app-text/AppText";
+import { OptionRow } from "../option-row/OptionRow";
+import { SearchBox } from "../text-box/SearchBox";
+
+const MIN_SEARCHABLE_COUNT = 9;
+
+export type Option<Value> = { value: Value; label: string; detail?: string };
+
+type OptionRequest<Value> = {
+  title: string;
+  options: Option<Value>[];
+  selectedValue?: Value;
+  searchPlaceholder?: string;
+  /** Replaces the default search over labels and details. */
+  searchOptions?: (query: string) => Option<Value>[];
+  footer?: ReactNode;
+};
+
+type Props<Value> = OptionRequest<Value> & { onSelect: (value: Value) => void };
+
+const OptionSheet = <Value,>({
+  title,
+  options,
+  selectedValue,
+  searchPlaceholder = "Search",
+  searchOptions = (query) =>
+    options.filter(({ label, detail = "" }) => matchesQuery(`${label} ${detail}`, query)),
+  footer,
+  onSelect,
+}: Props<Value>) => {
+  const [query, setQuery] = useState("");
+  const isSearchable = options.length >= MIN_SEARCHABLE_COUNT;
+
+  return (
+    <Sheet title={title} isFullHeight={isSearchable}>
+      {isSearchable && (
+        <View className="px-4 pb-3">
+          <SearchBox placeholder={searchPlaceholder} value={query} onChangeText={setQuery} />
+        </View>
+      )}
+      <FlatList
+        data={query.trim() === "" ? options : searchOptions(query)}
+        keyExtractor={(option) => String(option.value)}
+        renderItem={({ item }) => (
+          <OptionRow
+            label={item.label}
+            detail={item.detail}
+            isSelected={item.value === selectedValue}
+            onPress={() => onSelect(item.value)}
+          />
+        )}
+        keyboardShouldPersistTaps="handled"
+        indicatorStyle="white"
+        ListEmptyComponent={
+          <AppText color="muted" className="p-4">
+            Nothing matches. Check the spelling, or try fewer words.
+          </AppText>
+        }
+        ListFooterComponent={
+          footer ? <View className="gap-3 border-t border-divider p-4">{footer}</View> : undefined
+        }
+      />
+    </Sheet>
+  );
+};
+
+/** Resolves with the chosen option's value, or with undefined when the sheet is dismissed. */
+export const requestOption = <Value,>(request: OptionRequest<Value>): Promise<Value | undefined> =>
+  openOverlay<Value>((close) => <OptionSheet {...request} onSelect={close} />);

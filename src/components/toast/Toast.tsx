@@ -1,0 +1,45 @@
+import { useEffect } from "react";
+import { View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+
+import { hideToast, useToastStore } from "../../hooks/toast-store";
+import { TRANSITION_MS } from "../../theme/tokens";
+import { AppText } from "../app-text/AppText";
+import { Icon } from "../icon/Icon";
+
+const KINDS = {
+  success: { icon: "check", color: "primary", className: "border-primary", durationMs: 4_000 },
+  error: { icon: "warning", color: "danger", className: "border-danger", durationMs: 7_000 },
+} as const;
+
+export const Toast = () => {
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    const timeout = setTimeout(() => hideToast(toast), KINDS[toast.kind].durationMs);
+    // A toast ends with the screen that showed it.
+    return () => {
+      clearTimeout(timeout);
+      hideToast(toast);
+    };
+  }, [toast]);
+
+  if (!toast) {
+    return null;
+  }
+  const { icon, color, className } = KINDS[toast.kind];
+
+  return (
+    <View className="pointer-events-none absolute inset-x-4 bottom-2">
+      <Animated.View key={toast.text} entering={FadeInDown.duration(TRANSITION_MS.short)}>
+        <View className={`flex-row items-center gap-3 border bg-surface px-3.5 py-3 ${className}`}>
+          <Icon name={icon} color={color} size={20} />
+          <AppText className="flex-1">{toast.text}</AppText>
+        </View>
+      </Animated.View>
+    </View>
+  );
+};

@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { Keyboard } from "react-native";
+import { create } from "zustand";
+
+type Overlay = { content: ReactNode; dismiss: () => void };
+
+export const useOverlayStore = create<{ overlay: Overlay | null }>(() => ({ overlay: null }));
+
+export const dismissOverlay = (): void => useOverlayStore.getState().overlay?.dismiss();
+
+/** Shows a sheet or dialog. Resolves with its result, or with undefined when it is dismissed. */
+export const openOverlay = <Result>(
+  renderContent: (close: (result: Result) => void) => ReactNode,
+): Promise<Result | undefined> => {
+  dismissOverlay();
+  Keyboard.dismiss();
+  return new Promise((resolve) => {
+    const close = (result?: Result): void => {
+      useOverlayStore.setState({ overlay: null });
+      resolve(result);
+    };
+    useOverlayStore.setState({
+      overlay: { content: renderContent(close), dismiss: () => close() },
+    });
+  });
+};

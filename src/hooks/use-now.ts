@@ -1,0 +1,5 @@
+import { useServices } from "./use-services";
+import type { Timestamp } from "../types/records";
+
+/** The time of this render. Live queries render their screen again when the date changes. */
+export const useNow = (): Timestamp => useServices().adapters.clock.now();

@@ -1,0 +1,59 @@
+import { View } from "react-native";
+
+import {
+  AppText,
+  Artwork,
+  getStockColor,
+  Notice,
+  Panel,
+  Stat,
+  StatRow,
+  StockMeter,
+} from "../../components";
+import { formatGrain, getProductName } from "../../domain/ammo-lot";
+import type { AmmoDetail } from "../../services/ammo/ammo-service";
+import { formatCount, formatRounds, pluralize } from "../../utils/format-number";
+import { joinDetails } from "../../utils/format-text";
+
+type Props = { detail: AmmoDetail };
+
+export const LotSummary = ({ detail: { lot, roundsFired, sessionCount } }: Props) => (
+  <View className="gap-3.5">
+    <Panel hasGrid className="gap-3">
+      <View>
+        <AppText role="heading" variant="heading">
+          {getProductName(lot)}
+        </AppText>
+        <AppText variant="meta" color="muted">
+          {joinDetails(lot.caliber, formatGrain(lot.grain), lot.quantityOnHand === 0 && "Depleted")}
+        </AppText>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Stat
+          size="hero"
+          value={formatCount(lot.quantityOnHand)}
+          label="On hand"
+          color={getStockColor(lot)}
+        />
+        <Artwork name="cartridge" width={150} height={44} />
+      </View>
+      <StockMeter lot={lot} />
+    </Panel>
+    {lot.balance < 0 && (
+      <Notice
+        tone="danger"
+        title={`${formatRounds(-lot.balance)} short`}
+        message="Entries from two phones together took more than this lot held. Recount it, or correct a session."
+      />
+    )}
+    <StatRow>
+      <Stat value={formatCount(lot.quantityReceived)} label="Received" color="foreground" />
+      <Stat value={formatCount(roundsFired)} label="Fired" color="foreground" />
+      <Stat
+        value={formatCount(sessionCount)}
+        label={pluralize(sessionCount, "Session")}
+        color="foreground"
+      />
+    </StatRow>
+  </View>
+);

@@ -1,0 +1,79 @@
+import { SectionList } from "react-native";
+
+import { LotCard } from "./LotCard";
+import {
+  AppText,
+  Button,
+  PAGE_SCROLL_PROPS,
+  PromptPanel,
+  QueryFallback,
+  SectionHeader,
+  TabScreen,
+} from "../../components";
+import type { CaliberGroup } from "../../domain/ammo-lot";
+import { useLiveQuery } from "../../hooks/use-live-query";
+import { useServices } from "../../hooks/use-services";
+import type { AmmoList } from "../../services/ammo/ammo-service";
+import type { TabProps } from "../../types/navigation";
+import type { AmmoLotWithStock } from "../../types/views";
+import { formatCount, formatQuantity, pluralize } from "../../utils/format-number";
+
+/** `group` is null for the depleted lots. */
+type Section = { key: string; group: CaliberGroup | null; data: AmmoLotWithStock[] };
+
+const toSections = ({ groups, depletedLots }: AmmoList): Section[] =>
+  [
+    ...groups.map((group) => ({ key: `caliber:${group.caliber}`, group, data: group.lots })),
+    { key: "depleted", group: null, data: depletedLots },
+  ].filter((section) => section.data.length > 0);
+
+const LotSectionHeader = ({ section: { group, data } }: { section: Section }) =>
+  group ? (
+    <SectionHeader title={group.caliber} keepsCase className="mb-2 mt-2">
+      <AppText variant="meta" color="muted">
+        <AppText variant="section">{formatCount(group.quantityOnHand)}</AppText>{" "}
+        {pluralize(group.quantityOnHand, "round")}
+      </AppText>
+    </SectionHeader>
+  ) : (
+    <SectionHeader title="Depleted" detail={formatQuantity(data.length, "lot")} />
+  );
+
+export const AmmoListScreen = ({ navigation }: TabProps<"Ammo">) => {
+  const { status, data: list } = useLiveQuery(useServices().ammo.loadAmmoList);
+
+  return (
+    <TabScreen
+      title="Ammo"
+      actions={
+        <Button
+          icon="plus"
+          label="Add ammunition"
+          onPress={() => navigation.navigate("AmmoForm", {})}
+          className="grow"
+        />
+      }
+    >
+      {list ? (
+        <SectionList
+          {...PAGE_SCROLL_PROPS}
+          sections={toSections(list)}
+          renderItem={({ item }) => <LotCard lot={item} />}
+          renderSectionHeader={({ section }) => <LotSectionHeader section={section} />}
+          stickySectionHeadersEnabled={false}
+          ListHeaderComponent={
+            list.groups.length === 0 ? (
+              <PromptPanel
+                artwork="cartridge"
+                title="No ammunition on hand"
+                message="Add what you buy. Each session you log comes off your stock, so you know what is left."
+              />
+            ) : undefined
+          }
+        />
+      ) : (
+        <QueryFallback status={status} />
+      )}
+    </TabScreen>
+  );
+};

@@ -1,0 +1,75 @@
+import { AdditionalCalibersField } from "./AdditionalCalibersField";
+import { IdentityFields } from "./IdentityFields";
+import {
+  CountField,
+  DateField,
+  FormScreen,
+  NotesField,
+  RadioField,
+  SecretField,
+  SectionHeader,
+  TextField,
+} from "../../components";
+import { FIREARM_TYPE_LABELS, getFirearmName } from "../../domain/firearm";
+import { useSchemaForm } from "../../hooks/use-schema-form";
+import { useServices } from "../../hooks/use-services";
+import type { Firearm } from "../../types/records";
+import { firearmFormSchema, type FirearmFormValues } from "../../validation/firearm-form";
+
+const toFormValues = (firearm: Firearm | null): FirearmFormValues => ({
+  make: firearm?.make ?? "",
+  model: firearm?.model ?? "",
+  caliber: firearm?.caliber ?? "",
+  type: firearm?.type ?? "pistol",
+  nickname: firearm?.nickname ?? "",
+  serial: firearm?.serial ?? "",
+  acquiredOn: firearm?.acquiredOn ?? null,
+  startingRounds: firearm?.startingRounds ? String(firearm.startingRounds) : "",
+  additionalCalibers: firearm?.additionalCalibers ?? [],
+  notes: firearm?.notes ?? "",
+});
+
+type Props = {
+  title: string;
+  firearmId: string;
+  firearm: Firearm | null;
+  onSaved: (firearmName: string) => void;
+};
+
+export const FirearmForm = ({ title, firearmId, firearm, onSaved }: Props) => {
+  const { firearms } = useServices();
+  const form = useSchemaForm(firearmFormSchema, () => toFormValues(firearm));
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      saveLabel="Save firearm"
+      onSave={(input) => firearms.saveFirearm(firearmId, input)}
+      onSaved={(_result, input) => onSaved(getFirearmName(input))}
+    >
+      <IdentityFields form={form} />
+      <RadioField form={form} name="type" label="Type" labelsByValue={FIREARM_TYPE_LABELS} />
+      <SectionHeader title="Optional" className="mt-1" />
+      <TextField form={form} name="nickname" nextName="serial" label="Nickname" />
+      <SecretField
+        form={form}
+        name="serial"
+        label="Serial"
+        autoCapitalize="characters"
+        hint="Always shown masked, until you reveal it."
+      />
+      <DateField form={form} name="acquiredOn" label="Acquired" isClearable />
+      <CountField
+        form={form}
+        name="startingRounds"
+        label="Starting round count"
+        placeholder="0"
+        unit="rounds"
+        hint="Rounds fired before you began this log."
+      />
+      <AdditionalCalibersField form={form} />
+      <NotesField form={form} name="notes" />
+    </FormScreen>
+  );
+};

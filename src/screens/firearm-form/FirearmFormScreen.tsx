@@ -1,0 +1,31 @@
+import { FirearmForm } from "./FirearmForm";
+import { FallbackScreen } from "../../components";
+import { showToast } from "../../hooks/toast-store";
+import { useLiveQuery } from "../../hooks/use-live-query";
+import { useRecordId } from "../../hooks/use-record-id";
+import { useServices } from "../../hooks/use-services";
+import type { StackProps } from "../../types/navigation";
+
+export const FirearmFormScreen = ({ navigation, route: { params } }: StackProps<"FirearmForm">) => {
+  const givenId = params.firearmId ?? params.newRecordId;
+  const firearmId = useRecordId(givenId);
+  const query = useLiveQuery(useServices().firearms.loadFirearm, firearmId);
+  const title = params.firearmId ? "Edit firearm" : "Add firearm";
+
+  if (query.status !== "ready") {
+    return <FallbackScreen title={title} status={query.status} />;
+  }
+
+  const leaveForm = (firearmName: string) => {
+    showToast(`${firearmName} ${params.firearmId ? "saved" : "added"}.`);
+    if (givenId) {
+      navigation.goBack();
+    } else {
+      navigation.replace("FirearmDetail", { firearmId });
+    }
+  };
+
+  return (
+    <FirearmForm title={title} firearmId={firearmId} firearm={query.data} onSaved={leaveForm} />
+  );
+};

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { Keyboard } from "react-native";
+
+import { ModelSuggestions } from "./ModelSuggestions";
+import { CaliberField, TextField } from "../../components";
+import type { CatalogModel } from "../../domain/model-catalog";
+import { type Form, setFieldValue } from "../../hooks/use-schema-form";
+import type { FirearmFormValues, FirearmInput } from "../../validation/firearm-form";
+
+/** Keeps the current caliber only when it is one of the several that `model` comes in. */
+const getModelCaliber = ({ calibers }: CatalogModel, currentCaliber: string): string =>
+  calibers.find((caliber) => calibers.length === 1 || caliber === currentCaliber) ?? "";
+
+type Props = { form: Form<FirearmFormValues, FirearmInput> };
+
+/** Make, model and caliber, with type-ahead from the model catalogue. */
+export const IdentityFields = ({ form }: Props) => {
+  const [searchField, setSearchField] = useState<"make" | "model" | null>(null);
+  const [modelCalibers, setModelCalibers] = useState<string[]>([]);
+
+  const applyModel = (model: CatalogModel) => {
+    setFieldValue(form, "make", model.make);
+    setFieldValue(form, "model", model.model);
+    setFieldValue(form, "type", model.type);
+    setFieldValue(form, "caliber", getModelCaliber(model, form.getValues("caliber")));
+    setModelCalibers(model.calibers);
+    setSearchField(null);
+    Keyboard.dismiss();
+  };
+  const suggestions = <ModelSuggestions form={form} onSelect={applyModel} />;
+
+  return (
+    <>
+      <TextField
+        form={form}
+        name="make"
+        nextName="model"
+        label="Make"
+        placeholder="Try Glock 19 or 10/22"
+        autoCapitalize="words"
+        onChangeText={() => setSearchField("make")}
+        footer={searchField === "make" && suggestions}
+      />
+      <TextField
+        form={form}
+        name="model"
+        label="Model"
+        autoCapitalize="words"
+        onChangeText={() => setSearchField("model")}
+        footer={searchField === "model" && suggestions}
+      />
+      <CaliberField
+        form={form}
+        name="caliber"
+        suggestions={{ calibers: modelCalibers, reason: "This model comes in it" }}
+      />
+    </>
+  );
+};

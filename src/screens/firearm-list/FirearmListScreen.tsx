@@ -1,0 +1,74 @@
+import { useDeferredValue, useState } from "react";
+import { FlatList, View } from "react-native";
+
+import { FirearmCard } from "./FirearmCard";
+import {
+  Button,
+  CenteredMessage,
+  PAGE_SCROLL_PROPS,
+  PromptPanel,
+  QueryFallback,
+  SearchBox,
+  TabScreen,
+} from "../../components";
+import { matchesFirearm } from "../../domain/firearm";
+import { useLiveQuery } from "../../hooks/use-live-query";
+import { useServices } from "../../hooks/use-services";
+import type { TabProps } from "../../types/navigation";
+
+export const FirearmListScreen = ({ navigation }: TabProps<"Firearms">) => {
+  const { status, data: firearms } = useLiveQuery(useServices().firearms.loadFirearmList);
+  const [query, setQuery] = useState("");
+  const deferredQuery = useDeferredValue(query);
+
+  if (!firearms) {
+    return (
+      <TabScreen title="Firearms">
+        <QueryFallback status={status} />
+      </TabScreen>
+    );
+  }
+
+  const emptyState =
+    firearms.length === 0 ? (
+      <PromptPanel
+        artwork="pistol"
+        title="No firearms yet"
+        message="Add one to keep its round count, practice history and care in one place."
+      />
+    ) : (
+      <CenteredMessage
+        icon="search"
+        title="No matches"
+        message={`None of your firearms matches "${deferredQuery.trim()}".`}
+      >
+        <Button variant="outlined" label="Show all" onPress={() => setQuery("")} />
+      </CenteredMessage>
+    );
+
+  return (
+    <TabScreen
+      title="Firearms"
+      actions={
+        <Button
+          icon="plus"
+          label="Add firearm"
+          onPress={() => navigation.navigate("FirearmForm", {})}
+          className="grow"
+        />
+      }
+    >
+      {firearms.length > 0 && (
+        <View className="px-4 pb-2 pt-1">
+          <SearchBox placeholder="Make, model or caliber" value={query} onChangeText={setQuery} />
+        </View>
+      )}
+      <FlatList
+        {...PAGE_SCROLL_PROPS}
+        data={firearms.filter((firearm) => matchesFirearm(firearm, deferredQuery))}
+        renderItem={({ item }) => <FirearmCard firearm={item} />}
+        ListEmptyComponent={emptyState}
+      />
+    </TabScreen>
+  );
+};

@@ -1,0 +1,91 @@
+import { ScrollView, View } from "react-native";
+
+import { LastSessionSection } from "./LastSessionSection";
+import { SetupPrompts } from "./SetupPrompts";
+import {
+  Button,
+  InlineMessage,
+  PAGE_SCROLL_PROPS,
+  Panel,
+  QueryFallback,
+  Stat,
+  StatRow,
+  TabScreen,
+} from "../../components";
+import { useLiveQuery } from "../../hooks/use-live-query";
+import { useServices } from "../../hooks/use-services";
+import type { TabProps } from "../../types/navigation";
+import { formatCount, pluralize } from "../../utils/format-number";
+
+const TITLE = "RangeTally";
+
+export const HomeScreen = ({ navigation }: TabProps<"Home">) => {
+  const { status, data: home } = useLiveQuery(useServices().home.loadHome);
+
+  if (!home) {
+    return (
+      <TabScreen title={TITLE} hasCursor>
+        <QueryFallback status={status} />
+      </TabScreen>
+    );
+  }
+
+  const { firearmCount, lotCount, roundsOnHand, sessionCount, lastSession } = home;
+  const isEmpty = firearmCount + lotCount + sessionCount === 0;
+
+  const actions = firearmCount > 0 && (
+    <>
+      {lastSession && (
+        <Button
+          variant="outlined"
+          label="Repeat last"
+          onPress={() => navigation.navigate("SessionForm", { repeatSessionId: lastSession.id })}
+          className="grow"
+        />
+      )}
+      <Button
+        icon="plus"
+        label="Log session"
+        onPress={() => navigation.navigate("SessionForm", {})}
+        className="grow"
+      />
+    </>
+  );
+
+  return (
+    <TabScreen title={TITLE} hasCursor actions={actions}>
+      <ScrollView {...PAGE_SCROLL_PROPS}>
+        {!isEmpty && (
+          <View className="mb-3.5">
+            <Panel>
+              <StatRow>
+                <Stat
+                  size="hero"
+                  value={formatCount(firearmCount)}
+                  label={pluralize(firearmCount, "Firearm")}
+                />
+                <Stat
+                  size="hero"
+                  value={formatCount(roundsOnHand)}
+                  label={`${pluralize(roundsOnHand, "Round")} on hand`}
+                />
+                <Stat
+                  size="hero"
+                  value={formatCount(sessionCount)}
+                  label={pluralize(sessionCount, "Session")}
+                />
+              </StatRow>
+            </Panel>
+            <LastSessionSection session={lastSession} />
+          </View>
+        )}
+        <SetupPrompts needsFirearm={firearmCount === 0} needsAmmo={lotCount === 0} />
+        {isEmpty && (
+          <View className="mt-5 items-center">
+            <InlineMessage tone="muted" icon="lock" text="No account. Stays on this phone." />
+          </View>
+        )}
+      </ScrollView>
+    </TabScreen>
+  );
+};

@@ -1,0 +1,90 @@
+import { ScrollView, View } from "react-native";
+
+import { LineCard } from "./LineCard";
+import {
+  AppText,
+  Artwork,
+  Button,
+  DeleteButton,
+  FallbackScreen,
+  NotesSection,
+  PAGE_SCROLL_PROPS,
+  Panel,
+  SectionHeader,
+  StackScreen,
+  Stat,
+} from "../../components";
+import { getSessionTitle, sumRounds } from "../../domain/session";
+import { showToast } from "../../hooks/toast-store";
+import { useLiveQuery } from "../../hooks/use-live-query";
+import { useServices } from "../../hooks/use-services";
+import type { StackProps } from "../../types/navigation";
+import { formatDate } from "../../utils/format-date";
+import { formatCount, formatRounds, pluralize } from "../../utils/format-number";
+import { joinDetails } from "../../utils/format-text";
+
+export const SessionDetailScreen = ({ navigation, route }: StackProps<"SessionDetail">) => {
+  const { sessionId } = route.params;
+  const { sessions } = useServices();
+  const { status, data: session } = useLiveQuery(sessions.loadSession, sessionId);
+
+  if (!session) {
+    return <FallbackScreen title="Session" status={status} />;
+  }
+  const rounds = sumRounds(session.lines);
+  const restoredRounds = sumRounds(session.lines.filter((line) => line.lotName !== null));
+
+  return (
+    <StackScreen
+      title="Session"
+      onEdit={() => navigation.navigate("SessionForm", { sessionId })}
+      actions={
+        <Button
+          label="Repeat this session"
+          onPress={() => navigation.navigate("SessionForm", { repeatSessionId: sessionId })}
+          className="grow"
+        />
+      }
+    >
+      <ScrollView {...PAGE_SCROLL_PROPS}>
+        <Panel hasGrid>
+          <AppText role="heading" variant="heading">
+            {getSessionTitle(session)}
+          </AppText>
+          <AppText variant="meta" color="muted">
+            {joinDetails(
+              formatDate(session.startedAt, "weekdayAndDate"),
+              formatDate(session.startedAt, "time"),
+            )}
+          </AppText>
+          <View className="mt-1 flex-row items-end justify-between">
+            <Stat
+              size="hero"
+              value={formatCount(rounds)}
+              label={`${pluralize(rounds, "Round")} fired`}
+              className="shrink"
+            />
+            <Artwork name="target" width={84} height={84} />
+          </View>
+        </Panel>
+        <SectionHeader title="Firearms and rounds" />
+        <View className="gap-2.5">
+          {session.lines.map((line) => (
+            <LineCard key={line.id} line={line} />
+          ))}
+        </View>
+        <NotesSection notes={session.notes} />
+        <DeleteButton
+          label="Delete session"
+          question="Delete this session?"
+          consequence={`Your firearms' counts go down by ${formatRounds(rounds)}, and your stock goes up by ${formatRounds(restoredRounds)}. Its notes and photos are removed.`}
+          onDelete={() => sessions.deleteSession(sessionId)}
+          onDeleted={() => {
+            showToast("Session deleted.");
+            navigation.goBack();
+          }}
+        />
+      </ScrollView>
+    </StackScreen>
+  );
+};

@@ -1,0 +1,44 @@
+import { useFieldArray } from "react-hook-form";
+import { View } from "react-native";
+
+import type { LinesProps } from "./line-props";
+import { LineFirearmField } from "./LineFirearmField";
+import { LineLotField } from "./LineLotField";
+import { LineRoundsField } from "./LineRoundsField";
+import { Button, Card, InlineMessage, SectionHeader } from "../../components";
+import { createLineDraft } from "../../domain/session-lines";
+import { useServices } from "../../hooks/use-services";
+import { LIMITS } from "../../validation/limits";
+
+export const LineList = (props: LinesProps) => {
+  const { crypto } = useServices().adapters;
+  const { fields, append, remove } = useFieldArray({ control: props.form.control, name: "lines" });
+
+  const appendLine = () =>
+    append({ ...createLineDraft(props.options), id: crypto.createUuid() }, { shouldFocus: false });
+
+  return (
+    <View className="gap-2.5">
+      <SectionHeader title="Firearms and rounds" className="mt-1" />
+      {fields.map((field, lineIndex) => (
+        <Card key={field.id} className="gap-2">
+          <LineFirearmField
+            {...props}
+            lineIndex={lineIndex}
+            onRemove={fields.length > 1 ? () => remove(lineIndex) : undefined}
+          />
+          <LineLotField {...props} lineIndex={lineIndex} />
+          <LineRoundsField {...props} lineIndex={lineIndex} />
+        </Card>
+      ))}
+      {fields.length < LIMITS.sessionLines ? (
+        <Button variant="outlined" icon="plus" label="Add firearm or lot" onPress={appendLine} />
+      ) : (
+        <InlineMessage
+          tone="muted"
+          text={`A session can have up to ${LIMITS.sessionLines} lines.`}
+        />
+      )}
+    </View>
+  );
+};

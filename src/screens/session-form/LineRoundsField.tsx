@@ -1,0 +1,70 @@
+import { useController, useWatch } from "react-hook-form";
+import { View } from "react-native";
+
+import type { LineProps } from "./line-props";
+import { LineStockStatus } from "./LineStockStatus";
+import { Chip, FieldFrame, TextBox, useFieldReveal } from "../../components";
+import { formatShortage } from "../../domain/inventory";
+import { getStockPreview } from "../../domain/session-lines";
+import { SERVICE_ERROR_TYPE } from "../../hooks/use-schema-form";
+import { parseWholeNumber } from "../../utils/parse-number";
+
+const ROUND_INCREMENTS = [10, 25, 50];
+
+export const LineRoundsField = (props: LineProps) => {
+  const { form, options, savedSession, lineIndex } = props;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control: form.control, name: `lines.${lineIndex}.rounds` });
+  const [frameRef, revealField] = useFieldReveal();
+  // Other lines can draw on the same lot.
+  const lines = useWatch({ control: form.control, name: "lines" });
+
+  const lot = options.lots.find(({ id }) => id === lines[lineIndex]?.lotId);
+  const preview = lot && getStockPreview(lot, savedSession?.lines ?? [], lines);
+  // The live shortage replaces the one that blocked a save, so it clears when stock is added.
+  const inputError =
+    fieldState.error?.type === SERVICE_ERROR_TYPE ? undefined : fieldState.error?.message;
+  const error = inputError ?? (lot && preview?.isShort ? formatShortage(lot.balance) : undefined);
+
+  return (
+    <FieldFrame
+      ref={frameRef}
+      label="Rounds"
+      isLabelHidden
+      error={error}
+      footer={lot && preview && <LineStockStatus {...props} lot={lot} preview={preview} />}
+    >
+      <View className="flex-row flex-wrap gap-2">
+        <View className="min-w-36 shrink grow-[100] basis-0">
+          <TextBox
+            ref={ref}
+            aria-label="Rounds"
+            value={value}
+            unit="rounds"
+            isLarge
+            isInvalid={error !== undefined}
+            keyboardType="number-pad"
+            returnKeyType="done"
+            selectTextOnFocus
+            onChangeText={onChange}
+            onFocus={revealField}
+            onBlur={onBlur}
+          />
+        </View>
+        <View className="grow flex-row gap-2">
+          {ROUND_INCREMENTS.map((increment) => (
+            <Chip
+              key={increment}
+              label={`+${increment}`}
+              accessibilityLabel={`Add ${increment} rounds`}
+              onPress={() => onChange(String((parseWholeNumber(value) ?? 0) + increment))}
+              className="grow"
+            />
+          ))}
+        </View>
+      </View>
+    </FieldFrame>
+  );
+};

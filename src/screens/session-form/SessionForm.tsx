@@ -1,0 +1,101 @@
+import { useNavigation } from "@react-navigation/native";
+import { Watch } from "react-hook-form";
+
+import { getInitialValues } from "./initial-values";
+import { LineList } from "./LineList";
+import {
+  FormScreen,
+  NotesField,
+  requestDate,
+  SelectField,
+  Stat,
+  SuggestingField,
+} from "../../components";
+import { getLatestSessionStart } from "../../domain/date-rules";
+import { sumRounds } from "../../domain/session";
+import { type LineDraft, parseDraftRounds } from "../../domain/session-lines";
+import { showToast } from "../../hooks/toast-store";
+import { useSchemaForm } from "../../hooks/use-schema-form";
+import { useServices } from "../../hooks/use-services";
+import type { SessionFormData } from "../../services/sessions/session-service";
+import type { StackParams } from "../../types/navigation";
+import type { Timestamp } from "../../types/records";
+import { sumBy } from "../../utils/collections";
+import { formatRelativeDateTime } from "../../utils/format-date";
+import { formatCount, formatRounds, pluralize } from "../../utils/format-number";
+import { sessionFormSchema } from "../../validation/session-form";
+
+const RoundTotal = ({ lines }: { lines: LineDraft[] }) => {
+  const rounds = sumBy(lines, parseDraftRounds);
+  return (
+    <Stat
+      size="heading"
+      value={formatCount(rounds)}
+      label={pluralize(rounds, "Round")}
+      className="pr-2"
+    />
+  );
+};
+
+type Props = {
+  title: string;
+  sessionId: string;
+  params: StackParams["SessionForm"];
+  data: SessionFormData;
+};
+
+export const SessionForm = ({ title, sessionId, params, data }: Props) => {
+  const navigation = useNavigation();
+  const { sessions, adapters } = useServices();
+  const form = useSchemaForm(sessionFormSchema, () => getInitialValues(params, data, adapters));
+  const savedSession = params.sessionId ? data.session : null;
+
+  const requestStart = async (startedAt: Timestamp) => {
+    const date = await requestDate(adapters.datePicker, "Date and time", {
+      mode: "datetime",
+      value: new Date(startedAt),
+      maximumDate: new Date(getLatestSessionStart(adapters.clock.now())),
+    });
+    return date?.getTime();
+  };
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      saveLabel="Save session"
+      summary={
+        <Watch
+          control={form.control}
+          name="lines"
+          render={(lines) => <RoundTotal lines={lines} />}
+        />
+      }
+      onSave={(input) => sessions.saveSession(sessionId, input)}
+      onSaved={(_result, { lines }) => {
+        const rounds = formatRounds(sumRounds(lines));
+        showToast(savedSession ? `Session saved with ${rounds}.` : `${rounds} logged.`);
+        navigation.goBack();
+      }}
+    >
+      <SelectField
+        form={form}
+        name="startedAt"
+        label="Date and time"
+        formatValue={(startedAt: Timestamp) =>
+          formatRelativeDateTime(startedAt, adapters.clock.now())
+        }
+        requestValue={requestStart}
+      />
+      <SuggestingField
+        form={form}
+        name="location"
+        label="Location"
+        placeholder="Optional"
+        suggestions={data.recentLocations}
+      />
+      <LineList form={form} options={data} savedSession={savedSession} />
+      <NotesField form={form} name="notes" placeholder="Drills, distances, malfunctions" />
+    </FormScreen>
+  );
+};

@@ -1,0 +1,152 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  expectLabel,
+  expectNoText,
+  expectText,
+  fill,
+  pickDate,
+  press,
+  renderApp,
+} from "../../../test/support/app-driver";
+import { createStockedLog } from "../../../test/support/stocked-log";
+import { saveAmmoLot, saveFirearm, saveRecount } from "../../../test/support/test-services";
+
+const openForm = async (services) => {
+  await renderApp(services.adapters);
+  await press("Log session");
+};
+
+it("repeats the last session in two taps", async () => {
+  const { services, logRounds } = await createStockedLog({ quantity: 500 });
+  await logRounds(150);
+  await renderApp(services.adapters);
+
+  await press("Repeat last");
+  await press("Save session");
+
+  await expectLabel("Rounds on hand: 200");
+});
+
+it("previews an edit without deducting the saved rounds twice", async () => {
+  const { services, logRounds } = await createStockedLog({ quantity: 1_000 });
+  await logRounds(120);
+  await renderApp(services.adapters);
+  await press(/^Range session/);
+
+  await press("Edit");
+
+  await expectText("On hand 1,000 → 880");
+});
+
+it("adds up the round chips", async () => {
+  await openForm((await createStockedLog({ quantity: 500 })).services);
+
+  await press("Add 50 rounds");
+  await press("Add 25 rounds");
+
+  await expectText("On hand 500 → 425");
+});
+
+it("preselects the lot last used with the firearm", async () => {
+  const { services, logRounds } = await createStockedLog({ brand: "Federal" });
+  await saveAmmoLot(services, { brand: "CCI", receivedOn: "2026-01-01" });
+  await logRounds(10);
+
+  await openForm(services);
+
+  await expectLabel("Ammunition: Federal");
+});
+
+it("asks for a lot when several fit and none was used yet", async () => {
+  const { services } = await createStockedLog();
+  await saveAmmoLot(services, { brand: "CCI" });
+  await openForm(services);
+  await fill("Rounds", "10");
+
+  await press("Save session");
+
+  await expectText("Choose ammunition, or no tracked lot");
+});
+
+it("keeps the form while stock is added from a blocked line", async () => {
+  await openForm((await createStockedLog({ quantity: 50 })).services);
+  await fill("Rounds", "60");
+  await press("Save session");
+
+  await press("Add stock");
+  await fill("Quantity", "100");
+  await press("Save receipt");
+
+  await expectText("On hand 150 → 90");
+  expectNoText(/^Only/);
+});
+
+it("selects a lot that was created from the line", async () => {
+  await openForm((await createStockedLog()).services);
+  await press(/^Ammunition/);
+
+  await press("New lot");
+  await fill("Brand", "Speer");
+  await fill("Quantity", "100");
+  await press("Save ammunition");
+
+  await expectLabel("Ammunition: Speer");
+});
+
+it("keeps the other line's values when a line is removed", async () => {
+  await openForm((await createStockedLog({ quantity: 500 })).services);
+  await fill("Rounds", "30");
+  await press("Add firearm or lot");
+
+  await press("Remove line 2");
+
+  await expectText("On hand 500 → 470");
+});
+
+it("explains Also fires instead of offering a lot of another caliber", async () => {
+  const { services, firearm } = await createStockedLog({ caliber: ".38 Special" });
+  await saveFirearm(services, { ...firearm, caliber: ".357 Magnum" });
+  await openForm(services);
+
+  await press(/^Ammunition/);
+
+  await expectText(/You have no \.357 Magnum lot.*Also fires/);
+  expectNoText("Federal");
+});
+
+it("offers no tracked lot for a session dated before a recount", async () => {
+  const { services, lot } = await createStockedLog({ quantity: 500 });
+  await saveRecount(services, lot.id, { quantity: 350 });
+  await openForm(services);
+  await fill("Rounds", "150");
+
+  await pickDate(/^Date and time/, "2026-10-14 10:00");
+
+  await expectText(/The recount may already include these rounds/);
+  await expectLabel("Use no tracked lot");
+});
+
+it("keeps the input when the disk is full", async () => {
+  const { services } = await createStockedLog();
+  await openForm(services);
+  await fill("Rounds", "150");
+  services.adapters.database.failNext("COMMIT", "database or disk is full");
+
+  await press("Save session");
+
+  await expectText("This phone is out of storage. Free some space and try again.");
+  expect(screen.getByLabelText("Rounds")).toHaveDisplayValue("150");
+});
+
+it("deducts once when a failed save is retried", async () => {
+  const { services } = await createStockedLog({ quantity: 500 });
+  await openForm(services);
+  await fill("Rounds", "150");
+  services.adapters.database.failNext("INSERT INTO ammoAdjustments");
+  await press("Save session");
+
+  await press("Save session");
+
+  await expectLabel("Rounds on hand: 350");
+});

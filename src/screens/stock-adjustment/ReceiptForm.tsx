@@ -1,0 +1,63 @@
+import { Watch } from "react-hook-form";
+
+import type { AdjustmentFormProps } from "./adjustment-form-props";
+import { LotPreview } from "./LotPreview";
+import { CountField, DateField, FormScreen } from "../../components";
+import { useNow } from "../../hooks/use-now";
+import { useSchemaForm } from "../../hooks/use-schema-form";
+import { useServices } from "../../hooks/use-services";
+import { toDateString } from "../../utils/dates";
+import { formatRounds } from "../../utils/format-number";
+import { parseWholeNumber } from "../../utils/parse-number";
+import { receiptFormSchema } from "../../validation/ammo-forms";
+
+export const ReceiptForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFormProps) => {
+  const { lot, adjustment: receipt } = data;
+  const { stock } = useServices();
+  const now = useNow();
+  const form = useSchemaForm(receiptFormSchema, () => ({
+    quantity: String(receipt?.delta ?? ""),
+    receivedOn: receipt?.receivedOn ?? toDateString(now),
+  }));
+
+  const getDelta = (text: string) => {
+    const quantity = parseWholeNumber(text);
+    return quantity === null ? 0 : quantity - (receipt?.delta ?? 0);
+  };
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      saveLabel="Save receipt"
+      onSave={(input) => stock.saveReceipt(adjustmentKey, input)}
+      onSaved={({ quantityOnHand }) =>
+        onDone(`Receipt saved. ${formatRounds(quantityOnHand)} on hand.`)
+      }
+      deletion={
+        receipt && {
+          label: "Delete receipt",
+          question: "Delete this receipt?",
+          consequence: `The lot goes down by ${formatRounds(receipt.delta)}. Sessions don't change.`,
+          onDelete: () => stock.deleteAdjustment(adjustmentKey),
+          onDeleted: () => onDone("Receipt deleted."),
+        }
+      }
+    >
+      <Watch
+        control={form.control}
+        name="quantity"
+        render={(text) => <LotPreview lot={lot} delta={getDelta(text)} />}
+      />
+      <CountField
+        form={form}
+        name="quantity"
+        label="Quantity"
+        unit="rounds"
+        isLarge
+        autoFocus={!receipt}
+      />
+      <DateField form={form} name="receivedOn" label="Date received" />
+    </FormScreen>
+  );
+};
