@@ -1,0 +1,18 @@
+import { Platform } from "react-native";
+
+import type { LaunchOptions } from "./launch-options";
+import { calendarDatePicker } from "./stand-ins/calendar-date-picker";
+import { instrumentDatabase } from "./stand-ins/instrumented-database";
+import { createDeviceAdapters } from "../src/adapters/device-adapters";
+import type { Adapters } from "../src/types/adapters";
+
+/** A phone keeps its real adapters. The browser preview replaces those that need a phone. */
+export const createDevelopmentAdapters = (options: LaunchOptions) => {
+  const deviceAdapters = createDeviceAdapters(`${options.log}.db`);
+  const standIns = {
+    database: instrumentDatabase(deviceAdapters.database),
+    ...(Platform.OS === "web" && { datePicker: calendarDatePicker }),
+  };
+  const adapters: Adapters = { ...deviceAdapters, ...standIns };
+  return { adapters, standIns };
+};

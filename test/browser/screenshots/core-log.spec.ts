@@ -1,0 +1,74 @@
+import { test } from "../support/app-driver";
+
+test.beforeEach(({ app, capture: _capture }) => app.launch({ log: "demo" }));
+
+test("firearms", async ({ app, capture }) => {
+  await capture("home");
+  await app.openTab("Firearms");
+  await capture("firearms");
+  await app.fill("Search", "beretta");
+  await capture("firearms-no-results");
+  await app.press("Show all");
+  await app.press(/^Glock 19/);
+  await capture("firearm-detail");
+  await app.scrollTo("Delete firearm");
+  await capture("firearm-detail-end");
+  await app.press("Delete firearm");
+  await capture("firearm-delete-dialog");
+  await app.press("Cancel");
+  await app.press("Edit");
+  await app.scrollTo("Also fires");
+  await capture("firearm-form-optional");
+  await app.press(/^Acquired/);
+  await capture("date-sheet");
+});
+
+test("ammunition", async ({ app, capture }) => {
+  await app.openTab("Ammo");
+  await capture("ammo");
+  await app.scrollTo("Depleted");
+  await capture("ammo-depleted");
+  await app.press(/^Federal/);
+  await capture("ammo-detail");
+  await app.press("Receive more");
+  await app.fill("Quantity", "500");
+  await capture("receipt-form");
+  await app.press("Save receipt");
+  await app.press("Recount");
+  await app.fill("Rounds counted", "1,130");
+  await capture("recount-form");
+  await app.press("Save recount");
+  await app.openTab("Adjustments");
+  await capture("ammo-detail-adjustments");
+  await app.press("Back");
+  await app.press("Add ammunition");
+  await capture("ammo-form");
+});
+
+test("sessions", async ({ app, capture }) => {
+  await app.openTab("Sessions");
+  await capture("sessions");
+  await app.press(/^Oak Ridge/);
+  await capture("session-detail");
+  await app.press("Delete session");
+  await capture("session-delete-dialog");
+  await app.press("Cancel");
+  await app.press("Repeat this session");
+  await capture("session-form");
+  await app.press("Save session");
+  await capture("session-form-blocked");
+  await app.press("Use no tracked lot");
+  await app.press(/^Ammunition: Federal/);
+  await capture("lot-sheet");
+  await app.press("Close");
+  await app.callStandIn("database", "failNext", "INSERT INTO sessions", "database or disk is full");
+  await app.press("Save session");
+  await capture("session-form-save-failed");
+  await app.press("Save session");
+  await app.expectText(/rounds logged/);
+  await app.press("Back");
+  await app.press("Log session");
+  await capture("session-form-empty");
+  await app.press(/^Firearm: /);
+  await capture("firearm-sheet");
+});

@@ -1,0 +1,50 @@
+import { test } from "../support/app-driver";
+
+test("empty states", async ({ app, capture }) => {
+  await app.launch();
+  await capture("home-empty");
+  for (const tab of ["Firearms", "Ammo", "Sessions"]) {
+    await app.openTab(tab);
+    await capture(`${tab.toLowerCase()}-empty`);
+  }
+  await app.press("Log session");
+  await capture("session-form-no-firearms");
+});
+
+test("first firearm", async ({ app, capture }) => {
+  await app.launch();
+  await app.press("Add firearm");
+  await capture("firearm-form-empty");
+  await app.press("Save firearm");
+  await capture("firearm-form-errors");
+  await app.fill("Make", "glock 19");
+  await capture("firearm-form-suggestions");
+  await app.press(/^Glock 19, /);
+  await app.press(/^Caliber/);
+  await capture("caliber-sheet");
+  await app.fill("Search", "9x25 Dillon");
+  await capture("caliber-sheet-free-text");
+  await app.press("Close");
+  await app.press("Back");
+  await capture("discard-dialog");
+  await app.press("Keep editing");
+  await app.press("Save firearm");
+  await capture("firearm-detail-new");
+  await app.press("Back");
+  await capture("home-first-firearm");
+});
+
+test("failures", async ({ app, capture }) => {
+  await app.launch({ failingSql: "CREATE TABLE" });
+  await capture("startup-error");
+  await app.press("Retry");
+  await app.expectText("Add your first firearm");
+  await app.callStandIn("database", "failNext", "WITH lots");
+  await app.openTab("Ammo");
+  await capture("load-error");
+  await app.page.evaluate(() =>
+    globalThis.standIns.database.interceptNext("FROM firearms", () => new Promise(() => {})),
+  );
+  await app.openTab("Firearms");
+  await capture("loading");
+});

@@ -1,0 +1,71 @@
+import { expect, test as base } from "@playwright/test";
+
+const LAUNCH_TIMEOUT_MS = 90_000;
+const TRANSITION_MS = 450;
+
+/** Operates the preview by roles and labels, as a screen reader user would. */
+export const createAppDriver = (page) => {
+  const getControl = (role, name) =>
+    page.getByRole(role, { name, exact: typeof name === "string" }).first();
+  const getText = (text) =>
+    page
+      .getByText(text, { exact: typeof text === "string" })
+      .filter({ visible: true })
+      .first();
+  const waitForLaunch = () =>
+    page.getByRole("heading").first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+
+  return {
+    page,
+    getControl,
+    launch: async (options = {}) => {
+      await page.goto(`/?${new URLSearchParams(options)}`);
+      await waitForLaunch();
+    },
+    reload: async () => {
+      await page.reload();
+      await waitForLaunch();
+    },
+    press: (name, role = "button") => getControl(role, name).click(),
+    openTab: (name) => getControl("tab", name).click(),
+    fill: (label, text) =>
+      page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text),
+    expectText: (text) => expect(getText(text)).toBeVisible(),
+    expectLabel: (label) =>
+      expect(page.getByLabel(label, { exact: true }).filter({ visible: true })).toBeVisible(),
+    scrollTo: (text) =>
+      getText(text).evaluate((element) => element.scrollIntoView({ block: "center" })),
+    /** Calls a method of one of the development entry's stand-ins. */
+    callStandIn: (name, method, ...args) =>
+      page.evaluate((call) => globalThis.standIns[call.name][call.method](...call.args), {
+        name,
+        method,
+        args,
+      }),
+  };
+};
+
+export const test = base.extend({
+  app: async ({ page }, provideFixture) => {
+    const errors = [];
+    page.on("pageerror", (error) => errors.push(error.message));
+    page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+
+    await provideFixture(createAppDriver(page));
+
+    expect(errors).toEqual([]);
+  },
+
+  capture: async ({ page }, provideFixture) => {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 47, bottom: 20 } });
+
+    await provideFixture(async (name) => {
+      await page.waitForTimeout(TRANSITION_MS);
+      await page.screenshot({
+        path: `screenshots/${name}.png`,
+        style: ".__expo_fast_refresh { display: none }",
+      });
+    });
+  },
+});
