@@ -38,7 +38,7 @@ class PutRecordsResponse(ResponseModel):
 
 # A dataclass, because validating 500 models takes as long as the query that reads them.
 # The fields are in the column order of SELECT_PAGE_SQL.
-@dataclass
+@dataclass(slots=True)
 class StoredRecord:
     record_id: str
     updated_at: int

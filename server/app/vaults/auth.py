@@ -6,7 +6,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from app.dependencies import DatabaseSession
@@ -15,6 +15,14 @@ from app.models import Device, Vault
 from app.vaults.schemas import VaultIdPath
 
 bearer_scheme = HTTPBearer(scheme_name="deviceId", auto_error=False)
+
+# Built once, because every device call runs them.
+SELECT_AUTHORIZED_VAULT = (
+    select(Vault)
+    .join(Device)
+    .where(Vault.id == bindparam("vault_id"), Device.device_id_hash == bindparam("device_id_hash"))
+)
+LOCK_AUTHORIZED_VAULT = SELECT_AUTHORIZED_VAULT.with_for_update(of=Vault)
 
 
 @dataclass(frozen=True)
@@ -36,14 +44,10 @@ def get_authorized_vault(
     Services call this inside their own transaction, because the vault can be deleted after
     `require_device` has passed.
     """
-    statement = (
-        select(Vault)
-        .join(Device)
-        .where(Vault.id == device.vault_id, Device.device_id_hash == device.device_id_hash)
+    vault = session.scalar(
+        LOCK_AUTHORIZED_VAULT if for_update else SELECT_AUTHORIZED_VAULT,
+        {"vault_id": device.vault_id, "device_id_hash": device.device_id_hash},
     )
-    if for_update:
-        statement = statement.with_for_update(of=Vault)
-    vault = session.scalar(statement)
     if vault is None:
         raise UnauthorizedError
     return vault
@@ -58,6 +62,8 @@ def require_device(
         raise UnauthorizedError
     device = DeviceCredentials(vault_id, hash_secret(bearer.credentials))
     with session.begin():
+        # One SELECT needs no BEGIN and COMMIT round trips.
+        session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
         get_authorized_vault(session, device)
     return device
 
