@@ -11,11 +11,14 @@ module.exports = defineConfig([
   {
     rules: {
       curly: "error",
+      "import/no-duplicates": ["error", { "prefer-inline": true }],
+      // tsc checks imports, and follows the re-exports that this rule misses.
+      "import/namespace": "off",
       "no-nested-ternary": "error",
       "import/order": [
         "error",
         {
-          groups: ["builtin", "external", ["parent", "sibling", "index"]],
+          groups: ["builtin", "external", "parent", "sibling"],
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
           named: true,

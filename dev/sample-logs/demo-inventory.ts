@@ -1,8 +1,6 @@
-import { subDays } from "date-fns/subDays";
-
-import { saveAmmoLot, saveFirearm } from "./factories";
 import type { Services } from "../../src/services/services";
-import { toDateString } from "../../src/utils/dates";
+
+import { getDateBefore, saveAmmoLot, saveFirearm } from "./factories";
 
 export const writeDemoFirearms = async (services: Services) => ({
   pistol: await saveFirearm(services, {
@@ -41,8 +39,7 @@ export const writeDemoFirearms = async (services: Services) => ({
 });
 
 export const writeDemoLots = async (services: Services) => {
-  const getDate = (daysAgo: number) =>
-    toDateString(subDays(services.adapters.clock.now(), daysAgo));
+  const getDate = (daysAgo: number) => getDateBefore(services, daysAgo);
 
   return {
     depletedPistol: await saveAmmoLot(services, {

@@ -1,10 +1,12 @@
 import { set } from "date-fns/set";
 import { subDays } from "date-fns/subDays";
 
-import { writeDemoFirearms, writeDemoLots } from "./demo-inventory";
-import { saveSession } from "./factories";
 import type { Services } from "../../src/services/services";
 import type { FakeClock } from "../stand-ins/fake-clock";
+
+import { writeDemoFirearms, writeDemoLots } from "./demo-inventory";
+import { writeDemoMaintenance } from "./demo-maintenance";
+import { saveSession } from "./factories";
 
 /** A year of a regular range shooter's records, ending today. */
 export const writeDemoLog = async (services: Services, clock: FakeClock): Promise<void> => {
@@ -14,6 +16,7 @@ export const writeDemoLog = async (services: Services, clock: FakeClock): Promis
 
   const { pistol, rifle, shotgun, revolver } = await writeDemoFirearms(services);
   const lots = await writeDemoLots(services);
+  await writeDemoMaintenance(services, { pistol, rifle, shotgun, revolver });
 
   const routines = [
     {

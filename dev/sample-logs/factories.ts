@@ -1,7 +1,10 @@
+import { subDays } from "date-fns/subDays";
+
 import type { Services } from "../../src/services/services";
 import { toDateString } from "../../src/utils/dates";
 import type { AmmoLotInput, ReceiptInput } from "../../src/validation/ammo-forms";
 import type { FirearmInput } from "../../src/validation/firearm-form";
+import type { MaintenanceInput, ReminderInput } from "../../src/validation/maintenance-forms";
 import type { SessionInput, SessionLineInput } from "../../src/validation/session-form";
 
 /** Each factory saves through the services. Passing its result back in, changed, is an edit. */
@@ -9,7 +12,10 @@ export type Saved<Input> = Input & { id: string };
 
 export const createId = (services: Services): string => services.adapters.crypto.createUuid();
 
-export const getToday = (services: Services): string => toDateString(services.adapters.clock.now());
+export const getDateBefore = (services: Services, dayCount: number): string =>
+  toDateString(subDays(services.adapters.clock.now(), dayCount));
+
+const getToday = (services: Services): string => getDateBefore(services, 0);
 
 export const saveFirearm = async (
   services: Services,
@@ -84,5 +90,41 @@ export const saveSession = async (
     ...fields,
   };
   await services.sessions.saveSession(id, input);
+  return { ...input, id };
+};
+
+export const saveEvent = async (
+  services: Services,
+  { id = createId(services), ...fields }: Partial<Saved<MaintenanceInput>> & { firearmId: string },
+): Promise<Saved<MaintenanceInput>> => {
+  const input: MaintenanceInput = {
+    kind: "cleaning",
+    part: null,
+    date: getToday(services),
+    time: null,
+    skippedReminderIds: [],
+    cost: null,
+    notes: "",
+    ...fields,
+  };
+  await services.maintenance.saveEvent(id, input);
+  return { ...input, id };
+};
+
+export const saveReminder = async (
+  services: Services,
+  { id = createId(services), ...fields }: Partial<Saved<ReminderInput>> & { firearmId: string },
+): Promise<Saved<ReminderInput>> => {
+  const input: ReminderInput = {
+    catalogId: null,
+    title: "Clean and lubricate",
+    kind: "cleaning",
+    part: null,
+    everyRounds: null,
+    everyDays: null,
+    active: true,
+    ...fields,
+  };
+  await services.reminders.saveReminder(id, input);
   return { ...input, id };
 };

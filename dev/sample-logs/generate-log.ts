@@ -1,21 +1,24 @@
-import { createRandom, type Random } from "./random";
 import MODELS from "../../assets/catalogs/models.json";
 import type {
   AmmoAdjustment,
   AmmoLot,
   Firearm,
   FirearmType,
-  RecordMetadata,
+  MaintenanceEvent,
+  ReminderRule,
   Session,
   SessionLine,
   Timestamp,
 } from "../../src/types/records";
 import { toDateString } from "../../src/utils/dates";
 
+import { generateEvent, generateReminders } from "./generate-maintenance";
+import { createMetadata, createRandom, type Random } from "./random";
+
 export const TYPICAL_SCALE = 1;
 export const LARGE_SCALE = 10;
 
-const COUNTS_PER_SCALE = { firearms: 20, sessions: 500, days: 730 };
+const COUNTS_PER_SCALE = { firearms: 20, sessions: 500, events: 300, days: 730 };
 const LOTS_PER_FIREARM = 3;
 const LINES_PER_SESSION = 2;
 const MINUTE_MS = 60_000;
@@ -36,14 +39,9 @@ export type GeneratedLog = {
   ammoLots: AmmoLot[];
   ammoAdjustments: AmmoAdjustment[];
   sessions: (Session & { lines: SessionLine[] })[];
+  maintenanceEvents: MaintenanceEvent[];
+  reminderRules: ReminderRule[];
 };
-
-const createMetadata = (random: Random, createdAt: Timestamp): RecordMetadata => ({
-  id: random.createUuid(),
-  createdAt,
-  updatedAt: createdAt,
-  deletedAt: null,
-});
 
 const generateItems = <Item>(count: number, generateItem: () => Item): Item[] =>
   Array.from({ length: count }, generateItem);
@@ -153,5 +151,9 @@ export const generateLog = ({ seed, scale, now }: Options): GeneratedLog => {
     ammoLots: supplies.map(({ lot }) => lot),
     ammoAdjustments: [...receipts, ...deductions],
     sessions,
+    maintenanceEvents: generateItems(COUNTS_PER_SCALE.events * scale, () =>
+      generateEvent(random, random.pickItem(firearms), pickTime()),
+    ),
+    reminderRules: firearms.flatMap((firearm) => generateReminders(random, firearm)),
   };
 };

@@ -1,6 +1,9 @@
-import type { GeneratedLog } from "./generate-log";
 import type { Database } from "../../src/database/database";
+import { toEventColumns } from "../../src/database/tables/maintenance-events";
+import { toReminderColumns } from "../../src/database/tables/reminder-rules";
 import type { SqlExecutor } from "../../src/types/adapters";
+
+import type { GeneratedLog } from "./generate-log";
 
 const insertRows = async (sql: SqlExecutor, table: string, rows: object[]): Promise<void> => {
   const columns = Object.keys(rows[0] ?? {});
@@ -19,6 +22,8 @@ export const insertLog = (
   database.write(async (sql) => {
     const rowsByTable = {
       ...tables,
+      maintenanceEvents: tables.maintenanceEvents.map(toEventColumns),
+      reminderRules: tables.reminderRules.map(toReminderColumns),
       sessions: sessions.map(({ lines: _lines, ...session }) => session),
       sessionLines: sessions.flatMap(({ lines, startedAt, createdAt }) =>
         lines.map((line, lineIndex) => ({

@@ -1,5 +1,6 @@
-import { saveAmmoLot, saveFirearm, saveSession } from "./factories";
 import type { Services } from "../../src/services/services";
+
+import { saveAmmoLot, saveFirearm, saveSession } from "./factories";
 
 const CALIBER = "6.5x55mm Swedish Mauser Ackley Improved, tight neck";
 const NOTES = "Česká zbrojovka parts, fitted in Plzeň. Bedded, lapped and recrowned. "

@@ -1,3 +1,5 @@
+import type { RecordMetadata, Timestamp } from "../../src/types/records";
+
 export type Random = {
   /** Both bounds are inclusive. */
   pickInteger: (min: number, max: number) => number;
@@ -24,3 +26,10 @@ export const createRandom = (seed: number): Random => {
       "xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx".replace(/x/g, () => pickInteger(0, 15).toString(16)),
   };
 };
+
+export const createMetadata = (random: Random, createdAt: Timestamp): RecordMetadata => ({
+  id: random.createUuid(),
+  createdAt,
+  updatedAt: createdAt,
+  deletedAt: null,
+});

@@ -1,12 +1,13 @@
-import { writeDemoLog } from "./demo-log";
-import { generateLog, LARGE_SCALE } from "./generate-log";
-import { insertLog } from "./insert-log";
-import { writeLongTextLog } from "./long-text-log";
 import { selectNumber } from "../../src/database/statements";
 import { type Services, startServices } from "../../src/services/services";
 import type { Adapters } from "../../src/types/adapters";
 import type { LaunchOptions } from "../launch-options";
 import { createFakeClock, type FakeClock } from "../stand-ins/fake-clock";
+
+import { writeDemoLog } from "./demo-log";
+import { generateLog, LARGE_SCALE } from "./generate-log";
+import { insertLog } from "./insert-log";
+import { writeLongTextLog } from "./long-text-log";
 
 const LOG_WRITERS = {
   demo: writeDemoLog,

@@ -1,5 +1,6 @@
-import { createStoreBilling } from "./store-billing";
 import type { StoreBillingModule } from "../../modules/store-billing/types";
+
+import { createStoreBilling } from "./store-billing";
 
 /** A reachable store without a subscription. Like the Android module, it lacks `syncPurchases`. */
 const createFakeModule = (overrides: Partial<StoreBillingModule> = {}): StoreBillingModule => ({

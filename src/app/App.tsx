@@ -8,12 +8,13 @@ import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { AppShell } from "./AppShell";
-import { useStartup } from "./use-startup";
 import { ServicesContext } from "../hooks/use-services";
 import { StartupErrorScreen } from "../screens/startup-error/StartupErrorScreen";
 import { FONT_ASSETS } from "../theme/fonts";
 import type { Adapters } from "../types/adapters";
+
+import { AppShell } from "./AppShell";
+import { useStartup } from "./use-startup";
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,4 +1,5 @@
 import { OverlayHost, Scanlines } from "../components";
+
 import { RootNavigator } from "./RootNavigator";
 import { useQueryInvalidation } from "./use-query-invalidation";
 

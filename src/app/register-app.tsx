@@ -1,7 +1,8 @@
 import { registerRootComponent } from "expo";
 
-import { App } from "./App";
 import type { Adapters } from "../types/adapters";
+
+import { App } from "./App";
 
 export const registerApp = (adapters: Adapters): void =>
   registerRootComponent(() => <App adapters={adapters} />);

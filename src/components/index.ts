@@ -13,9 +13,15 @@ export { Divider } from "./divider/Divider";
 export { FieldFrame } from "./form/FieldFrame";
 export { FormScreen } from "./form/FormScreen";
 export { useFieldReveal } from "./form/FormScrollView";
-export { CaliberField, DateField, RadioField } from "./form/select-fields";
+export { CaliberField, DateField, RadioField, ToggleField } from "./form/select-fields";
 export { SelectField, useSelectController } from "./form/SelectField";
-export { CountField, NotesField, SecretField, SuggestingField } from "./form/text-fields";
+export {
+  CountField,
+  MoneyField,
+  NotesField,
+  SecretField,
+  SuggestingField,
+} from "./form/text-fields";
 export { TextField } from "./form/TextField";
 export { type HistoryItem, HistoryList } from "./history-list/HistoryList";
 export { HistoryRow } from "./history-row/HistoryRow";
@@ -32,7 +38,9 @@ export { Panel } from "./panel/Panel";
 export { PromptPanel } from "./prompt-panel/PromptPanel";
 export { PropertyList } from "./property-list/PropertyList";
 export { QueryFallback } from "./query-fallback/QueryFallback";
+export { REMINDER_COLORS, ReminderBadge, ReminderMeter } from "./reminder-status/ReminderStatus";
 export { Scanlines } from "./scanlines/Scanlines";
+export { ScheduleDisclaimer, ScheduleOption } from "./schedule-option/ScheduleOption";
 export { FallbackScreen } from "./screen/FallbackScreen";
 export { PAGE_SCROLL_PROPS } from "./screen/page-scroll-props";
 export { StackScreen } from "./screen/StackScreen";
@@ -48,3 +56,4 @@ export { StockChange } from "./stock-change/StockChange";
 export { getStockColor, StockBadge, StockMeter } from "./stock-level/StockLevel";
 export { SearchBox } from "./text-box/SearchBox";
 export { TextBox } from "./text-box/TextBox";
+export { ToggleRow } from "./toggle-row/ToggleRow";

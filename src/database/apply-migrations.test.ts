@@ -1,6 +1,7 @@
+import { createMemoryDatabase } from "../../dev/stand-ins/node-database";
+
 import { applyMigrations } from "./apply-migrations";
 import { selectColumn } from "./statements";
-import { createMemoryDatabase } from "../../dev/stand-ins/node-database";
 
 const listTables = (sql) => selectColumn(sql, "SELECT name FROM sqlite_schema ORDER BY name");
 

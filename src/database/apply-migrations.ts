@@ -1,7 +1,8 @@
-import { selectNumber } from "./statements";
-import { runInTransaction } from "./transaction";
 import type { SqlExecutor } from "../types/adapters";
 import { UserFacingError } from "../utils/errors";
+
+import { selectNumber } from "./statements";
+import { runInTransaction } from "./transaction";
 
 /** Applies all pending migrations in one transaction. `user_version` counts the applied ones. */
 export const applyMigrations = async (sql: SqlExecutor, migrations: string[]): Promise<void> => {

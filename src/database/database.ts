@@ -1,8 +1,9 @@
+import type { DatabaseAdapter, SqlConnection } from "../types/adapters";
+import { createTaskQueue } from "../utils/task-queue";
+
 import { applyMigrations } from "./apply-migrations";
 import { MIGRATIONS } from "./migrations";
 import { runInTransaction, type SqlTask } from "./transaction";
-import type { DatabaseAdapter, SqlConnection } from "../types/adapters";
-import { createTaskQueue } from "../utils/task-queue";
 
 /**
  * One connection behind one queue, so a read never sees another task's open transaction.

@@ -1,8 +1,16 @@
-import { buildAssignments, buildInsert, type Columns, toParameters } from "./statements";
 import type { SqlExecutor } from "../types/adapters";
 import type { Timestamp } from "../types/records";
 
-export type RecordTable = "firearms" | "ammoLots" | "ammoAdjustments" | "sessions";
+import { buildAssignments, buildInsert, type Columns, toParameters } from "./statements";
+
+export type RecordTable =
+  | "firearms"
+  | "ammoLots"
+  | "ammoAdjustments"
+  | "sessions"
+  | "maintenanceEvents"
+  | "reminderRules"
+  | "preferences";
 
 /** Identifies the record that a local write changes, and the time of the write. */
 export type RecordWrite = { id: string; now: Timestamp };

@@ -1,8 +1,9 @@
-import { getCaliberKey, normalizeCaliber } from "./caliber";
 import type { AmmoLot } from "../types/records";
 import type { AmmoLotWithStock } from "../types/views";
 import { groupBy, sumBy } from "../utils/collections";
 import { compareNames } from "../utils/compare-names";
+
+import { getCaliberKey, normalizeCaliber } from "./caliber";
 
 export type LotNameFields = Pick<AmmoLot, "brand" | "load" | "grain">;
 

@@ -1,5 +1,6 @@
-import { getCaliberKey, isSameCaliber, normalizeCaliber, searchCalibers } from "./caliber";
 import calibers from "../../assets/catalogs/calibers.json";
+
+import { getCaliberKey, isSameCaliber, normalizeCaliber, searchCalibers } from "./caliber";
 
 describe("normalizeCaliber", () => {
   it.each([

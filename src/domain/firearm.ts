@@ -1,7 +1,8 @@
-import { isSameCaliber } from "./caliber";
 import type { Firearm, FirearmType } from "../types/records";
 import { compareNames } from "../utils/compare-names";
 import { matchesQuery } from "../utils/search-text";
+
+import { isSameCaliber } from "./caliber";
 
 const SERIAL_MASK = "••••";
 const VISIBLE_SERIAL_LENGTH = 3;

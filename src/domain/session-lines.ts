@@ -1,11 +1,12 @@
-import { acceptsCaliber } from "./firearm";
-import { exceedsStock, getQuantityOnHand, getStockDeltas } from "./inventory";
-import { sumRounds } from "./session";
 import type { Firearm, SessionLine, Timestamp } from "../types/records";
 import type { AmmoLotWithStock } from "../types/views";
 import { getOnlyItem } from "../utils/collections";
 import { parseWholeNumber } from "../utils/parse-number";
 import { type SessionLineValues, UNSELECTED } from "../validation/session-form";
+
+import { acceptsCaliber } from "./firearm";
+import { exceedsStock, getQuantityOnHand, getStockDeltas } from "./inventory";
+import { sumRounds } from "./session";
 
 /** What the lines of a session form can refer to. */
 export type LineOptions = {

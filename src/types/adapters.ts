@@ -39,10 +39,37 @@ export type DatePickerAdapter =
   | { presentation: "dialog"; pickDate: (request: DatePickerRequest) => Promise<Date | null> }
   | { presentation: "inline"; Picker: ComponentType<InlineDatePickerProps> };
 
+/** "undetermined" means that a request would still show the system's prompt. */
+export type PermissionState = "granted" | "undetermined" | "denied";
+
+export type PermissionAdapter = {
+  getPermission: () => Promise<PermissionState>;
+  requestPermission: () => Promise<PermissionState>;
+};
+
+export type LocalNotification = {
+  id: string;
+  title: string;
+  body: string;
+  firearmId: string;
+  /** Null delivers the notification at once. */
+  fireAt: Timestamp | null;
+};
+
+export type NotificationAdapter = PermissionAdapter & {
+  listScheduledIds: () => Promise<string[]>;
+  schedule: (notification: LocalNotification) => Promise<void>;
+  cancel: (id: string) => Promise<void>;
+  dismissDelivered: () => Promise<void>;
+  /** Also reports the tap that launched the app. Returns the function that unsubscribes. */
+  subscribeToTaps: (listener: (firearmId: string) => void) => () => void;
+};
+
 /** Everything that an entry point supplies to the app. */
 export type Adapters = {
   database: DatabaseAdapter;
   clock: Clock;
   crypto: CryptoAdapter;
   datePicker: DatePickerAdapter;
+  notifications: NotificationAdapter;
 };

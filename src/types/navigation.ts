@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { MaintenanceKind } from "./records";
+
 export type TabParams = {
   Home: undefined;
   Firearms: undefined;
@@ -20,6 +22,14 @@ export type StackParams = {
   RecountForm: { lotId: string; adjustmentId?: string };
   SessionDetail: { sessionId: string };
   SessionForm: { sessionId?: string; repeatSessionId?: string; firearmId?: string };
+  MaintenanceForm: {
+    firearmId: string;
+    eventId?: string;
+    kind?: MaintenanceKind;
+    part?: string | null;
+  };
+  ReminderForm: { firearmId: string; reminderId?: string };
+  DueList: undefined;
 };
 
 export type StackProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

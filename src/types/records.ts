@@ -4,6 +4,9 @@ export type DateString = string;
 /** Milliseconds since the Unix epoch. */
 export type Timestamp = number;
 
+/** Integer hundredths of the owner's currency. */
+export type Money = number;
+
 export type RecordMetadata = {
   id: string;
   createdAt: Timestamp;
@@ -81,3 +84,33 @@ export const MAINTENANCE_KINDS = [
   "other",
 ] as const;
 export type MaintenanceKind = (typeof MAINTENANCE_KINDS)[number];
+
+export type MaintenanceEventFields = {
+  firearmId: string;
+  kind: MaintenanceKind;
+  date: DateString;
+  /** Orders the event among that day's sessions. */
+  performedAt: Timestamp;
+  part: string | null;
+  cost: Money | null;
+  notes: string;
+  /** Reminders of the same kind that this event does not reset. */
+  skippedReminderIds: string[];
+};
+export type MaintenanceEvent = RecordMetadata & MaintenanceEventFields;
+
+export type ReminderRuleFields = {
+  firearmId: string;
+  title: string;
+  kind: MaintenanceKind;
+  /** When set, only a replacement of this part resets the reminder. */
+  part: string | null;
+  everyRounds: number | null;
+  everyDays: number | null;
+  source: "suggested" | "custom";
+  catalogId: string | null;
+  active: boolean;
+};
+export type ReminderRule = RecordMetadata & ReminderRuleFields;
+
+export type Preferences = RecordMetadata & { currency: string };

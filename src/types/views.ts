@@ -1,8 +1,11 @@
 import type {
   AmmoAdjustment,
   AmmoLot,
+  DateString,
   Firearm,
   FirearmType,
+  MaintenanceEvent,
+  ReminderRule,
   Session,
   SessionLine,
   Timestamp,
@@ -30,6 +33,17 @@ export type NamedSessionLine = SessionLine & {
 };
 
 export type SessionWithLines = Session & { lines: NamedSessionLine[] };
+
+export type MaintenanceEventWithRounds = MaintenanceEvent & { roundsAtEvent: number };
+
+export type LastCleaning = { date: DateString; roundsSince: number };
+
+export type ReminderWithHistory = ReminderRule &
+  Pick<Firearm, "nickname" | "make" | "model" | "acquiredOn"> & {
+    firearmCreatedAt: Timestamp;
+    lastDoneAt: DateString | null;
+    roundsSinceLast: number;
+  };
 
 export type MonthlyRounds = { monthStart: Timestamp; rounds: number };
 

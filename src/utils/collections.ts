@@ -24,3 +24,6 @@ export const removeDuplicates = <Item>(items: readonly Item[]): Item[] => [...ne
 /** Returns undefined unless there is exactly one item. */
 export const getOnlyItem = <Item>(items: readonly Item[]): Item | undefined =>
   items.length === 1 ? items[0] : undefined;
+
+export const toggleItem = <Item>(items: readonly Item[], item: Item): Item[] =>
+  items.includes(item) ? items.filter((other) => other !== item) : [...items, item];

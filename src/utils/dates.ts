@@ -6,3 +6,9 @@ export const toDateString = (instant: Date | number): string => lightFormat(inst
 
 /** Returns the local start of the day that `dateString` names. */
 export const parseDateString = (dateString: string): Date => parseISO(dateString);
+
+/** Returns the local time of `instant` as `HH:mm`. */
+export const toTimeString = (instant: Date | number): string => lightFormat(instant, "HH:mm");
+
+export const parseDateAndTime = (dateString: string, timeString: string): Date =>
+  parseISO(`${dateString}T${timeString}`);

@@ -63,3 +63,14 @@ export const formatDaysAgo = (value: DateValue, now: number): string => {
   const dayCount = differenceInCalendarDays(now, toDate(value));
   return dayCount > 1 ? `${formatQuantity(dayCount, "day")} ago` : formatRelativeDate(value, now);
 };
+
+const MAX_DAYS_WITHOUT_YEAR = 330;
+
+/** Shows the day for a recent date, and the year instead for an older one. */
+export const formatCompactDate = (value: DateValue, now: number): string => {
+  const dayCount = differenceInCalendarDays(now, toDate(value));
+  if (dayCount === 0) {
+    return "Today";
+  }
+  return formatDate(value, dayCount > MAX_DAYS_WITHOUT_YEAR ? "monthAndYear" : "monthAndDay");
+};

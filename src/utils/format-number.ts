@@ -1,3 +1,6 @@
+/** Shown for a figure that is not known, which must never look like 0. */
+export const UNKNOWN_VALUE = "--";
+
 const countFormat = new Intl.NumberFormat();
 
 export const formatCount = (count: number): string => countFormat.format(count);

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { FIREARM_TYPES } from "../types/records";
+
 import {
   caliberSchema,
   createOptionalCountSchema,
@@ -9,7 +11,6 @@ import {
   notesSchema,
 } from "./form-fields";
 import { LIMITS } from "./limits";
-import { FIREARM_TYPES } from "../types/records";
 
 export const firearmFormSchema = z.object({
   make: createRequiredTextSchema("Make", LIMITS.nameLength),

@@ -1,4 +1,5 @@
 import {
+  createMoneySchema,
   createOptionalCountSchema,
   createRequiredCountSchema,
   createRequiredTextSchema,
@@ -41,4 +42,8 @@ describe("required text", () => {
   it("names the limit for longer text", () => {
     expect(getMessage(schema, "x".repeat(61))).toBe("Make can be up to 60 characters");
   });
+});
+
+it("parses an empty amount as not recorded", () => {
+  expect(createMoneySchema("Cost").parse("")).toBeNull();
 });

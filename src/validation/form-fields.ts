@@ -1,8 +1,10 @@
 import { z } from "zod";
 
-import { LIMITS } from "./limits";
 import { formatCount } from "../utils/format-number";
+import { parseMoney } from "../utils/money";
 import { parseWholeNumber } from "../utils/parse-number";
+
+import { LIMITS } from "./limits";
 
 type NumberRange = { min: number; max: number };
 
@@ -40,6 +42,19 @@ const allowBlank = <Output>(schema: z.ZodType<Output, string>) =>
 
 export const createOptionalCountSchema = (label: string, range: NumberRange) =>
   allowBlank(createRequiredCountSchema(label, range));
+
+/** An empty amount stays null: it was not recorded, which is not the same as 0. */
+export const createMoneySchema = (label: string) =>
+  allowBlank(
+    z
+      .string()
+      .transform(parseMoney)
+      .pipe(
+        z
+          .number(`${label} must be an amount, such as 19.99`)
+          .max(LIMITS.amount * 100, `${label} can be at most ${formatCount(LIMITS.amount)}`),
+      ),
+  );
 
 export const notesSchema = createTextSchema("Notes", LIMITS.notesLength);
 

@@ -1,5 +1,6 @@
 import { calendarDatePicker } from "../../dev/stand-ins/calendar-date-picker";
 import { createFakeClock } from "../../dev/stand-ins/fake-clock";
+import { createFakeNotifications } from "../../dev/stand-ins/fake-notifications";
 import { instrumentDatabase } from "../../dev/stand-ins/instrumented-database";
 import { nodeCrypto } from "../../dev/stand-ins/node-crypto";
 import { createMemoryDatabase } from "../../dev/stand-ins/node-database";
@@ -13,6 +14,7 @@ export const createTestAdapters = (overrides = {}) => ({
   clock: createFakeClock("2026-10-15T12:00"),
   crypto: nodeCrypto,
   datePicker: calendarDatePicker,
+  notifications: createFakeNotifications(),
   ...overrides,
 });
 

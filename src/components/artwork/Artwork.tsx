@@ -1,9 +1,10 @@
 import { View } from "react-native";
 import { G, Path, Svg } from "react-native-svg";
 
-import { type ArtworkName, DRAWINGS } from "./drawings";
 import { type ColorName, COLORS } from "../../theme/tokens";
 import type { FirearmType } from "../../types/records";
+
+import { type ArtworkName, DRAWINGS } from "./drawings";
 
 type Props = { name: ArtworkName | FirearmType; width: number; height: number; color?: ColorName };
 

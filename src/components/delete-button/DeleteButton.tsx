@@ -1,5 +1,4 @@
-import { showToast } from "../../hooks/toast-store";
-import { getUserMessage } from "../../utils/errors";
+import { runAction } from "../../hooks/run-action";
 import { Button } from "../button/Button";
 import { requestConfirmation } from "../dialog/request-confirmation";
 
@@ -26,16 +25,18 @@ export const DeleteButton = ({
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
+    if (isConfirmed) {
       await onDelete();
       onDeleted();
-    } catch (error) {
-      showToast(getUserMessage(error, "Couldn't delete it. Nothing was changed."), "error");
     }
   };
 
-  return <Button variant="destructive" label={label} onPress={confirmAndDelete} className="mt-6" />;
+  return (
+    <Button
+      variant="destructive"
+      label={label}
+      onPress={() => runAction(confirmAndDelete)}
+      className="mt-6"
+    />
+  );
 };

@@ -1,6 +1,7 @@
-import { Dialog } from "./Dialog";
 import { dismissOverlay, openOverlay } from "../../hooks/overlay-store";
 import { Button } from "../button/Button";
+
+import { Dialog } from "./Dialog";
 
 type Confirmation = {
   title: string;

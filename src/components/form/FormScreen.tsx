@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 
-import { FormScrollView } from "./FormScrollView";
-import { type SubmissionOptions, useFormSubmission } from "./use-form-submission";
 import { Button } from "../button/Button";
 import { DeleteButton, type DeleteButtonProps } from "../delete-button/DeleteButton";
 import { StackScreen } from "../screen/StackScreen";
+
+import { FormScrollView } from "./FormScrollView";
+import { type SubmissionOptions, useFormSubmission } from "./use-form-submission";
 
 type Props<Values extends FieldValues, Input, Result> = SubmissionOptions<Values, Input, Result> & {
   title: string;

@@ -2,13 +2,14 @@ import { type ReactNode, useImperativeHandle } from "react";
 import { type FieldPath, type FieldValues, useController } from "react-hook-form";
 import { Pressable, View } from "react-native";
 
-import { FieldFrame } from "./FieldFrame";
-import { useFieldReveal } from "./FormScrollView";
-import type { FieldProps } from "./TextField";
 import type { Form } from "../../hooks/use-schema-form";
 import { AppText } from "../app-text/AppText";
 import { IconButton } from "../button/IconButton";
 import { Icon } from "../icon/Icon";
+
+import { FieldFrame } from "./FieldFrame";
+import { useFieldReveal } from "./FormScrollView";
+import type { FieldProps } from "./TextField";
 
 /** Binds a control that has no text input. Submitting scrolls to it when it has the first error. */
 export const useSelectController = <

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { type FieldPath, type FieldValues, useController } from "react-hook-form";
 
-import { FieldFrame, type FieldLabelProps } from "./FieldFrame";
-import { useFieldReveal } from "./FormScrollView";
 import type { Form } from "../../hooks/use-schema-form";
 import { TextBox, type TextBoxProps } from "../text-box/TextBox";
+
+import { FieldFrame, type FieldLabelProps } from "./FieldFrame";
+import { useFieldReveal } from "./FormScrollView";
 
 export type FieldProps<Values extends FieldValues, Input> = FieldLabelProps & {
   form: Form<Values, Input>;

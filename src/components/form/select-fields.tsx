@@ -1,8 +1,5 @@
 import type { FieldValues } from "react-hook-form";
 
-import { FieldFrame } from "./FieldFrame";
-import { SelectField, useSelectController } from "./SelectField";
-import type { FieldProps } from "./TextField";
 import { useServices } from "../../hooks/use-services";
 import type { DateString } from "../../types/records";
 import { toDateString } from "../../utils/dates";
@@ -10,6 +7,11 @@ import { formatRelativeDate, toDate } from "../../utils/format-date";
 import { RadioChips } from "../chip/RadioChips";
 import { type CaliberSuggestions, requestCaliber } from "../sheet/request-caliber";
 import { requestDate } from "../sheet/request-date";
+import { ToggleRow, type ToggleRowProps } from "../toggle-row/ToggleRow";
+
+import { FieldFrame } from "./FieldFrame";
+import { SelectField, useSelectController } from "./SelectField";
+import type { FieldProps } from "./TextField";
 
 /** Picks a calendar date up to today. */
 export const DateField = <Values extends FieldValues, Input>(
@@ -67,4 +69,14 @@ export const RadioField = <Values extends FieldValues, Input>({
       />
     </FieldFrame>
   );
+};
+
+export const ToggleField = <Values extends FieldValues, Input>({
+  form,
+  name,
+  ...rowProps
+}: Pick<FieldProps<Values, Input>, "form" | "name"> &
+  Omit<ToggleRowProps, "isOn" | "onChange">) => {
+  const { value, onChange } = useSelectController(form, name);
+  return <ToggleRow isOn={value} onChange={onChange} {...rowProps} />;
 };

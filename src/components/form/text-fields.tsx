@@ -2,17 +2,22 @@ import { useState } from "react";
 import { type FieldValues, type PathValue, useWatch } from "react-hook-form";
 import { ScrollView } from "react-native";
 
-import { TextField, type TextFieldProps } from "./TextField";
 import { setFieldValue } from "../../hooks/use-schema-form";
 import { matchesQuery } from "../../utils/search-text";
 import { IconButton } from "../button/IconButton";
 import { Chip } from "../chip/Chip";
+
+import { TextField, type TextFieldProps } from "./TextField";
 
 const MAX_SUGGESTION_COUNT = 6;
 
 export const CountField = <Values extends FieldValues, Input>(
   props: TextFieldProps<Values, Input>,
 ) => <TextField keyboardType="number-pad" {...props} />;
+
+export const MoneyField = <Values extends FieldValues, Input>(
+  props: TextFieldProps<Values, Input> & { unit: string },
+) => <TextField keyboardType="decimal-pad" {...props} />;
 
 export const NotesField = <Values extends FieldValues, Input>(
   props: Omit<TextFieldProps<Values, Input>, "label">,

@@ -1,16 +1,19 @@
-import { HistoryRow } from "./HistoryRow";
+import { useNavigation } from "@react-navigation/native";
+
 import { getSessionTitle, summarizeFirearms, sumRounds } from "../../domain/session";
 import type { SessionWithLines } from "../../types/views";
 import { formatCount, pluralize } from "../../utils/format-number";
+
+import { HistoryRow } from "./HistoryRow";
 
 type Props = {
   session: SessionWithLines;
   subtitle?: string;
   dateCaption?: "month" | "weekday";
-  onPress: () => void;
 };
 
-export const SessionRow = ({ session, subtitle, dateCaption, onPress }: Props) => {
+export const SessionRow = ({ session, subtitle, dateCaption }: Props) => {
+  const navigation = useNavigation();
   const rounds = sumRounds(session.lines);
 
   return (
@@ -21,7 +24,7 @@ export const SessionRow = ({ session, subtitle, dateCaption, onPress }: Props) =
       subtitle={subtitle ?? summarizeFirearms(session.lines)}
       value={formatCount(rounds)}
       valueLabel={pluralize(rounds, "round")}
-      onPress={onPress}
+      onPress={() => navigation.navigate("SessionDetail", { sessionId: session.id })}
     />
   );
 };

@@ -1,8 +1,9 @@
 import { View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 
-import { ICON_PATHS, type IconName } from "./icon-paths";
 import { type ColorName, COLORS } from "../../theme/tokens";
+
+import { ICON_PATHS, type IconName } from "./icon-paths";
 
 type Props = { name: IconName; color?: ColorName; size?: number };
 

@@ -1,6 +1,7 @@
-import { StackScreen } from "./StackScreen";
 import type { QueryResult } from "../../hooks/use-live-query";
 import { QueryFallback } from "../query-fallback/QueryFallback";
+
+import { StackScreen } from "./StackScreen";
 
 type Props = { title: string; status: QueryResult<unknown>["status"] };
 

@@ -2,10 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ScreenFrame } from "./ScreenFrame";
 import { AppText } from "../app-text/AppText";
 import { Button } from "../button/Button";
 import { IconButton } from "../button/IconButton";
+
+import { ScreenFrame } from "./ScreenFrame";
 
 type Props = { title: string; children: ReactNode; actions?: ReactNode; onEdit?: () => void };
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ScreenFrame } from "./ScreenFrame";
 import { AppText } from "../app-text/AppText";
+
+import { ScreenFrame } from "./ScreenFrame";
 
 type Props = { title: string; hasCursor?: boolean; children: ReactNode; actions?: ReactNode };
 

@@ -1,7 +1,8 @@
-import { type Option, requestOption } from "./request-option";
 import { isSameCaliber, normalizeCaliber, searchCalibers } from "../../domain/caliber";
 import { removeDuplicates } from "../../utils/collections";
 import { matchesQuery } from "../../utils/search-text";
+
+import { type Option, requestOption } from "./request-option";
 
 export type CaliberSuggestions = { calibers: string[]; reason: string };
 

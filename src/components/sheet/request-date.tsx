@@ -1,7 +1,6 @@
 import { type ComponentType, useState } from "react";
 import { ScrollView, View } from "react-native";
 
-import { Sheet } from "./Sheet";
 import { openOverlay } from "../../hooks/overlay-store";
 import type {
   DatePickerAdapter,
@@ -9,6 +8,8 @@ import type {
   InlineDatePickerProps,
 } from "../../types/adapters";
 import { Button } from "../button/Button";
+
+import { Sheet } from "./Sheet";
 
 type Props = {
   title: string;

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 
-import { requestOption } from "./request-option";
 import { getFirearmName, getModelName } from "../../domain/firearm";
 import type { Firearm } from "../../types/records";
 import { joinDetails } from "../../utils/format-text";
+
+import { requestOption } from "./request-option";
 
 /** Resolves with the chosen firearm's id, or with undefined when the sheet is dismissed. */
 export const requestFirearm = (

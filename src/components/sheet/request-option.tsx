@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from "react";
 import { FlatList, View } from "react-native";
 
-import { Sheet } from "./Sheet";
 import { openOverlay } from "../../hooks/overlay-store";
 import { matchesQuery } from "../../utils/search-text";
 import { AppText } from "../app-text/AppText";
 import { OptionRow } from "../option-row/OptionRow";
 import { SearchBox } from "../text-box/SearchBox";
+
+import { Sheet } from "./Sheet";
 
 const MIN_SEARCHABLE_COUNT = 9;
 

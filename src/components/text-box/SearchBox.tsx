@@ -1,5 +1,6 @@
-import { TextBox } from "./TextBox";
 import { IconButton } from "../button/IconButton";
+
+import { TextBox } from "./TextBox";
 
 type Props = { placeholder: string; value: string; onChangeText: (text: string) => void };
 

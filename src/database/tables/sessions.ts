@@ -4,6 +4,7 @@ import type { SessionWithLines } from "../../types/views";
 import { groupBy, removeDuplicates } from "../../utils/collections";
 import { markRecordDeleted, type RecordWrite, upsertRecord } from "../record-writes";
 import { selectColumn, selectNumber } from "../statements";
+
 import { listNamedLines } from "./session-lines";
 
 const RECENT_SESSION_COUNT = 200;

@@ -1,9 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { AdjustmentRow, getAdjustmentDate } from "./AdjustmentRow";
-import { LotProperties } from "./LotProperties";
-import { LotSummary } from "./LotSummary";
 import {
   Button,
   DeleteButton,
@@ -14,18 +11,23 @@ import {
   StackScreen,
 } from "../../components";
 import { getProductName } from "../../domain/ammo-lot";
-import { showToast } from "../../hooks/toast-store";
+import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useLiveQuery } from "../../hooks/use-live-query";
 import { DETAIL_PAGE_SIZE, usePageLimit } from "../../hooks/use-page-limit";
 import { useServices } from "../../hooks/use-services";
 import type { StackProps } from "../../types/navigation";
 import { formatRounds } from "../../utils/format-number";
 
+import { AdjustmentRow, getAdjustmentDate } from "./AdjustmentRow";
+import { LotProperties } from "./LotProperties";
+import { LotSummary } from "./LotSummary";
+
 const TAB_LABELS = { sessions: "Sessions", adjustments: "Adjustments" };
 
 export const AmmoDetailScreen = ({ navigation, route }: StackProps<"AmmoDetail">) => {
   const { lotId } = route.params;
   const { ammo } = useServices();
+  const leaveWithToast = useLeaveWithToast();
   const [tab, setTab] = useState<keyof typeof TAB_LABELS>("sessions");
   const { limit, loadNextPage } = usePageLimit(DETAIL_PAGE_SIZE);
   const { status, data: detail } = useLiveQuery(ammo.loadAmmoDetail, lotId, limit);
@@ -40,12 +42,7 @@ export const AmmoDetailScreen = ({ navigation, route }: StackProps<"AmmoDetail">
       items: detail.sessions.map((session) => ({
         id: session.id,
         date: session.startedAt,
-        row: (
-          <SessionRow
-            session={session}
-            onPress={() => navigation.push("SessionDetail", { sessionId: session.id })}
-          />
-        ),
+        row: <SessionRow session={session} />,
       })),
       totalCount: detail.sessionCount,
       emptyMessage:
@@ -100,10 +97,7 @@ export const AmmoDetailScreen = ({ navigation, route }: StackProps<"AmmoDetail">
               question={`Delete ${getProductName(lot)}?`}
               consequence={`Your stock goes down by ${formatRounds(lot.quantityOnHand)}. Sessions keep their rounds, marked "deleted lot", and your firearms' counts don't change.`}
               onDelete={() => ammo.deleteAmmoLot(lotId)}
-              onDeleted={() => {
-                showToast("Lot deleted.");
-                navigation.goBack();
-              }}
+              onDeleted={() => leaveWithToast("Lot deleted.")}
             />
           </View>
         }

@@ -1,4 +1,3 @@
-import { AmmoForm } from "./AmmoForm";
 import { FallbackScreen } from "../../components";
 import { showToast } from "../../hooks/toast-store";
 import { useLiveQuery } from "../../hooks/use-live-query";
@@ -7,6 +6,8 @@ import { useServices } from "../../hooks/use-services";
 import type { StackProps } from "../../types/navigation";
 import type { AmmoLotWithStock } from "../../types/views";
 import { formatRounds } from "../../utils/format-number";
+
+import { AmmoForm } from "./AmmoForm";
 
 export const AmmoFormScreen = ({ navigation, route: { params } }: StackProps<"AmmoForm">) => {
   const givenId = params.lotId ?? params.newRecordId;

@@ -1,6 +1,5 @@
 import { SectionList } from "react-native";
 
-import { LotCard } from "./LotCard";
 import {
   AppText,
   Button,
@@ -17,6 +16,8 @@ import type { AmmoList } from "../../services/ammo/ammo-service";
 import type { TabProps } from "../../types/navigation";
 import type { AmmoLotWithStock } from "../../types/views";
 import { formatCount, formatQuantity, pluralize } from "../../utils/format-number";
+
+import { LotCard } from "./LotCard";
 
 /** `group` is null for the depleted lots. */
 type Section = { key: string; group: CaliberGroup | null; data: AmmoLotWithStock[] };

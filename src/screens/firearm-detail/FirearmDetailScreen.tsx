@@ -1,29 +1,57 @@
+import { useState } from "react";
 import { View } from "react-native";
 
-import { FirearmPanel } from "./FirearmPanel";
-import { FirearmProperties } from "./FirearmProperties";
 import {
+  Button,
   DeleteButton,
   FallbackScreen,
   HistoryList,
-  SectionHeader,
+  SegmentedTabs,
   SessionRow,
   StackScreen,
-  Stat,
-  StatRow,
 } from "../../components";
 import { getFirearmName } from "../../domain/firearm";
 import { summarizeLots } from "../../domain/session";
-import { showToast } from "../../hooks/toast-store";
+import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useLiveQuery } from "../../hooks/use-live-query";
 import { DETAIL_PAGE_SIZE, usePageLimit } from "../../hooks/use-page-limit";
 import { useServices } from "../../hooks/use-services";
+import type { FirearmDetail } from "../../services/firearms/firearm-service";
 import type { StackProps } from "../../types/navigation";
-import { formatCount } from "../../utils/format-number";
+
+import { EventRow } from "./EventRow";
+import { FirearmPanel } from "./FirearmPanel";
+import { FirearmProperties } from "./FirearmProperties";
+import { FirearmStats } from "./FirearmStats";
+import { ReminderSection } from "./ReminderSection";
+
+const TAB_LABELS = { practice: "Practice", maintenance: "Maintenance" };
+
+const getPracticeHistory = ({ sessions, sessionCount }: FirearmDetail) => ({
+  items: sessions.map((session) => ({
+    id: session.id,
+    date: session.startedAt,
+    row: <SessionRow session={session} subtitle={summarizeLots(session.lines)} />,
+  })),
+  totalCount: sessionCount,
+  emptyMessage: "No sessions yet. Each one you log adds to the round count.",
+});
+
+const getMaintenanceHistory = ({ events, eventCount, currency }: FirearmDetail) => ({
+  items: events.map((event) => ({
+    id: event.id,
+    date: event.date,
+    row: <EventRow event={event} currency={currency} />,
+  })),
+  totalCount: eventCount,
+  emptyMessage: "No maintenance yet. Log a cleaning to start counting the rounds since.",
+});
 
 export const FirearmDetailScreen = ({ navigation, route }: StackProps<"FirearmDetail">) => {
   const { firearmId } = route.params;
   const { firearms } = useServices();
+  const leaveWithToast = useLeaveWithToast();
+  const [tab, setTab] = useState<keyof typeof TAB_LABELS>("practice");
   const { limit, loadNextPage } = usePageLimit(DETAIL_PAGE_SIZE);
   const { status, data: detail } = useLiveQuery(firearms.loadFirearmDetail, firearmId, limit);
 
@@ -33,43 +61,47 @@ export const FirearmDetailScreen = ({ navigation, route }: StackProps<"FirearmDe
   const { firearm } = detail;
 
   return (
-    <StackScreen title="Firearm" onEdit={() => navigation.navigate("FirearmForm", { firearmId })}>
+    <StackScreen
+      title="Firearm"
+      onEdit={() => navigation.navigate("FirearmForm", { firearmId })}
+      actions={
+        <>
+          <Button
+            variant="outlined"
+            icon="plus"
+            label="Session"
+            accessibilityLabel="Log session"
+            onPress={() => navigation.navigate("SessionForm", { firearmId })}
+            className="grow"
+          />
+          <Button
+            label="Log maintenance"
+            onPress={() => navigation.navigate("MaintenanceForm", { firearmId })}
+            className="grow"
+          />
+        </>
+      }
+    >
       <HistoryList
+        {...(tab === "practice" ? getPracticeHistory(detail) : getMaintenanceHistory(detail))}
+        onLoadMore={loadNextPage}
         header={
           <View>
             <FirearmPanel firearm={firearm} />
-            <StatRow className="mt-3.5">
-              <Stat value={formatCount(firearm.totalRounds)} label="Total rounds" />
-            </StatRow>
-            <SectionHeader title="Practice" />
+            <FirearmStats detail={detail} />
+            <ReminderSection firearm={firearm} reminders={detail.reminders} />
+            <SegmentedTabs labelsByValue={TAB_LABELS} value={tab} onChange={setTab} />
           </View>
         }
-        items={detail.sessions.map((session) => ({
-          id: session.id,
-          date: session.startedAt,
-          row: (
-            <SessionRow
-              session={session}
-              subtitle={summarizeLots(session.lines)}
-              onPress={() => navigation.push("SessionDetail", { sessionId: session.id })}
-            />
-          ),
-        }))}
-        totalCount={detail.sessionCount}
-        emptyMessage="No sessions yet. Each one you log adds to the round count."
-        onLoadMore={loadNextPage}
         footer={
           <View>
             <FirearmProperties firearm={firearm} />
             <DeleteButton
               label="Delete firearm"
               question={`Delete ${getFirearmName(firearm)}?`}
-              consequence={`Its serial, notes, maintenance history and reminders are removed. Sessions keep their rounds, marked "deleted firearm", and your ammunition counts don't change.`}
+              consequence={`Its serial, notes, photos, maintenance history and reminders are removed. Sessions keep their rounds, marked "deleted firearm", and your ammunition counts don't change.`}
               onDelete={() => firearms.deleteFirearm(firearmId)}
-              onDeleted={() => {
-                showToast("Firearm deleted.");
-                navigation.goBack();
-              }}
+              onDeleted={() => leaveWithToast("Firearm deleted.")}
             />
           </View>
         }

@@ -1,5 +1,3 @@
-import { AdditionalCalibersField } from "./AdditionalCalibersField";
-import { IdentityFields } from "./IdentityFields";
 import {
   CountField,
   DateField,
@@ -15,6 +13,9 @@ import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
 import type { Firearm } from "../../types/records";
 import { firearmFormSchema, type FirearmFormValues } from "../../validation/firearm-form";
+
+import { AdditionalCalibersField } from "./AdditionalCalibersField";
+import { IdentityFields } from "./IdentityFields";
 
 const toFormValues = (firearm: Firearm | null): FirearmFormValues => ({
   make: firearm?.make ?? "",

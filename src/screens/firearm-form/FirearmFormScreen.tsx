@@ -1,10 +1,11 @@
-import { FirearmForm } from "./FirearmForm";
 import { FallbackScreen } from "../../components";
 import { showToast } from "../../hooks/toast-store";
 import { useLiveQuery } from "../../hooks/use-live-query";
 import { useRecordId } from "../../hooks/use-record-id";
 import { useServices } from "../../hooks/use-services";
 import type { StackProps } from "../../types/navigation";
+
+import { FirearmForm } from "./FirearmForm";
 
 export const FirearmFormScreen = ({ navigation, route: { params } }: StackProps<"FirearmForm">) => {
   const givenId = params.firearmId ?? params.newRecordId;

@@ -1,11 +1,12 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import { ModelSuggestions } from "./ModelSuggestions";
 import { CaliberField, TextField } from "../../components";
 import type { CatalogModel } from "../../domain/model-catalog";
 import { type Form, setFieldValue } from "../../hooks/use-schema-form";
 import type { FirearmFormValues, FirearmInput } from "../../validation/firearm-form";
+
+import { ModelSuggestions } from "./ModelSuggestions";
 
 /** Keeps the current caliber only when it is one of the several that `model` comes in. */
 const getModelCaliber = ({ calibers }: CatalogModel, currentCaliber: string): string =>

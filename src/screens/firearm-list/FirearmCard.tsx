@@ -2,14 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { View } from "react-native";
 
-import { AppText, Artwork, Card } from "../../components";
+import { AppText, Artwork, Card, ReminderBadge } from "../../components";
 import { getFirearmName } from "../../domain/firearm";
-import type { FirearmWithRounds } from "../../types/views";
+import type { FirearmListItem } from "../../services/firearms/firearm-service";
+import { formatDate } from "../../utils/format-date";
 import { formatCount, pluralize } from "../../utils/format-number";
 
-type Props = { firearm: FirearmWithRounds };
+type Props = { item: FirearmListItem };
 
-export const FirearmCard = memo(({ firearm }: Props) => {
+export const FirearmCard = memo(({ item: { firearm, lastCleaning, dueState } }: Props) => {
   const navigation = useNavigation();
 
   return (
@@ -35,6 +36,12 @@ export const FirearmCard = memo(({ firearm }: Props) => {
             </AppText>
           </View>
         </View>
+      </View>
+      <View className="-mb-1 mt-2 min-h-8 flex-row flex-wrap items-center justify-between gap-x-2 border-t border-divider pt-2">
+        <AppText variant="meta" color="muted">
+          {lastCleaning ? `Cleaned ${formatDate(lastCleaning.date)}` : "No cleaning logged"}
+        </AppText>
+        {dueState && <ReminderBadge state={dueState} />}
       </View>
     </Card>
   );

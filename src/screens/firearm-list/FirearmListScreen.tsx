@@ -1,7 +1,6 @@
 import { useDeferredValue, useState } from "react";
 import { FlatList, View } from "react-native";
 
-import { FirearmCard } from "./FirearmCard";
 import {
   Button,
   CenteredMessage,
@@ -15,6 +14,8 @@ import { matchesFirearm } from "../../domain/firearm";
 import { useLiveQuery } from "../../hooks/use-live-query";
 import { useServices } from "../../hooks/use-services";
 import type { TabProps } from "../../types/navigation";
+
+import { FirearmCard } from "./FirearmCard";
 
 export const FirearmListScreen = ({ navigation }: TabProps<"Firearms">) => {
   const { status, data: firearms } = useLiveQuery(useServices().firearms.loadFirearmList);
@@ -65,8 +66,9 @@ export const FirearmListScreen = ({ navigation }: TabProps<"Firearms">) => {
       )}
       <FlatList
         {...PAGE_SCROLL_PROPS}
-        data={firearms.filter((firearm) => matchesFirearm(firearm, deferredQuery))}
-        renderItem={({ item }) => <FirearmCard firearm={item} />}
+        data={firearms.filter(({ firearm }) => matchesFirearm(firearm, deferredQuery))}
+        keyExtractor={({ firearm }) => firearm.id}
+        renderItem={({ item }) => <FirearmCard item={item} />}
         ListEmptyComponent={emptyState}
       />
     </TabScreen>

@@ -1,7 +1,5 @@
 import { ScrollView, View } from "react-native";
 
-import { LastSessionSection } from "./LastSessionSection";
-import { SetupPrompts } from "./SetupPrompts";
 import {
   Button,
   InlineMessage,
@@ -16,6 +14,10 @@ import { useLiveQuery } from "../../hooks/use-live-query";
 import { useServices } from "../../hooks/use-services";
 import type { TabProps } from "../../types/navigation";
 import { formatCount, pluralize } from "../../utils/format-number";
+
+import { DueSection } from "./DueSection";
+import { LastSessionSection } from "./LastSessionSection";
+import { SetupPrompts } from "./SetupPrompts";
 
 const TITLE = "RangeTally";
 
@@ -76,6 +78,9 @@ export const HomeScreen = ({ navigation }: TabProps<"Home">) => {
                 />
               </StatRow>
             </Panel>
+            {firearmCount > 0 && (
+              <DueSection dueReminders={home.dueReminders} nextReminder={home.nextReminder} />
+            )}
             <LastSessionSection session={lastSession} />
           </View>
         )}

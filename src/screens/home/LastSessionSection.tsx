@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { AppText, SectionHeader, SessionRow } from "../../components";
@@ -9,7 +8,6 @@ import { formatDaysAgo } from "../../utils/format-date";
 type Props = { session: SessionWithLines | null };
 
 export const LastSessionSection = ({ session }: Props) => {
-  const navigation = useNavigation();
   const now = useNow();
 
   return (
@@ -20,10 +18,7 @@ export const LastSessionSection = ({ session }: Props) => {
         className="mt-5"
       />
       {session ? (
-        <SessionRow
-          session={session}
-          onPress={() => navigation.navigate("SessionDetail", { sessionId: session.id })}
-        />
+        <SessionRow session={session} />
       ) : (
         <AppText color="muted" className="py-2">
           None yet. Log a range trip and the counts update by themselves.

@@ -1,6 +1,5 @@
 import { ScrollView, View } from "react-native";
 
-import { LineCard } from "./LineCard";
 import {
   AppText,
   Artwork,
@@ -15,7 +14,7 @@ import {
   Stat,
 } from "../../components";
 import { getSessionTitle, sumRounds } from "../../domain/session";
-import { showToast } from "../../hooks/toast-store";
+import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useLiveQuery } from "../../hooks/use-live-query";
 import { useServices } from "../../hooks/use-services";
 import type { StackProps } from "../../types/navigation";
@@ -23,9 +22,12 @@ import { formatDate } from "../../utils/format-date";
 import { formatCount, formatRounds, pluralize } from "../../utils/format-number";
 import { joinDetails } from "../../utils/format-text";
 
+import { LineCard } from "./LineCard";
+
 export const SessionDetailScreen = ({ navigation, route }: StackProps<"SessionDetail">) => {
   const { sessionId } = route.params;
   const { sessions } = useServices();
+  const leaveWithToast = useLeaveWithToast();
   const { status, data: session } = useLiveQuery(sessions.loadSession, sessionId);
 
   if (!session) {
@@ -79,10 +81,7 @@ export const SessionDetailScreen = ({ navigation, route }: StackProps<"SessionDe
           question="Delete this session?"
           consequence={`Your firearms' counts go down by ${formatRounds(rounds)}, and your stock goes up by ${formatRounds(restoredRounds)}. Its notes and photos are removed.`}
           onDelete={() => sessions.deleteSession(sessionId)}
-          onDeleted={() => {
-            showToast("Session deleted.");
-            navigation.goBack();
-          }}
+          onDeleted={() => leaveWithToast("Session deleted.")}
         />
       </ScrollView>
     </StackScreen>

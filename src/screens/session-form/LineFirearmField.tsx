@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Pressable, View } from "react-native";
 
-import type { LineProps } from "./line-props";
-import { usePendingRecord } from "./use-pending-record";
 import {
   AppText,
   Button,
@@ -17,6 +15,9 @@ import { DELETED_FIREARM_LABEL } from "../../domain/session";
 import { getDefaultLotId, listCompatibleLots } from "../../domain/session-lines";
 import { setFieldValue } from "../../hooks/use-schema-form";
 import { UNSELECTED } from "../../validation/session-form";
+
+import type { LineProps } from "./line-props";
+import { usePendingRecord } from "./use-pending-record";
 
 const getFirearmLabel = ({ options }: LineProps, firearmId: string): string => {
   if (firearmId === UNSELECTED) {

@@ -1,14 +1,15 @@
 import { useFieldArray } from "react-hook-form";
 import { View } from "react-native";
 
-import type { LinesProps } from "./line-props";
-import { LineFirearmField } from "./LineFirearmField";
-import { LineLotField } from "./LineLotField";
-import { LineRoundsField } from "./LineRoundsField";
 import { Button, Card, InlineMessage, SectionHeader } from "../../components";
 import { createLineDraft } from "../../domain/session-lines";
 import { useServices } from "../../hooks/use-services";
 import { LIMITS } from "../../validation/limits";
+
+import type { LinesProps } from "./line-props";
+import { LineFirearmField } from "./LineFirearmField";
+import { LineLotField } from "./LineLotField";
+import { LineRoundsField } from "./LineRoundsField";
 
 export const LineList = (props: LinesProps) => {
   const { crypto } = useServices().adapters;

@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 
-import type { LineProps } from "./line-props";
-import { usePendingRecord } from "./use-pending-record";
 import {
   Button,
   ButtonRow,
@@ -20,6 +18,9 @@ import { formatDate } from "../../utils/format-date";
 import { formatCount } from "../../utils/format-number";
 import { joinDetails } from "../../utils/format-text";
 import { UNSELECTED } from "../../validation/session-form";
+
+import type { LineProps } from "./line-props";
+import { usePendingRecord } from "./use-pending-record";
 
 const toOption = (lot: AmmoLotWithStock): Option<string> => ({
   value: lot.id,

@@ -1,13 +1,14 @@
 import { useController, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
-import type { LineProps } from "./line-props";
-import { LineStockStatus } from "./LineStockStatus";
 import { Chip, FieldFrame, TextBox, useFieldReveal } from "../../components";
 import { formatShortage } from "../../domain/inventory";
 import { getStockPreview } from "../../domain/session-lines";
 import { SERVICE_ERROR_TYPE } from "../../hooks/use-schema-form";
 import { parseWholeNumber } from "../../utils/parse-number";
+
+import type { LineProps } from "./line-props";
+import { LineStockStatus } from "./LineStockStatus";
 
 const ROUND_INCREMENTS = [10, 25, 50];
 

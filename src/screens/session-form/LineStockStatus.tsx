@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 
-import type { LineProps } from "./line-props";
 import { AppText, Button, ButtonRow, InlineMessage, StockChange } from "../../components";
 import type { StockPreview } from "../../domain/session-lines";
 import { setFieldValue } from "../../hooks/use-schema-form";
 import type { AmmoLotWithStock } from "../../types/views";
 import { formatDate } from "../../utils/format-date";
 import { formatRounds } from "../../utils/format-number";
+
+import type { LineProps } from "./line-props";
 
 type Props = LineProps & { lot: AmmoLotWithStock; preview: StockPreview };
 

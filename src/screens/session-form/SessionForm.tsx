@@ -1,8 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
 import { Watch } from "react-hook-form";
 
-import { getInitialValues } from "./initial-values";
-import { LineList } from "./LineList";
 import {
   FormScreen,
   NotesField,
@@ -12,9 +9,10 @@ import {
   SuggestingField,
 } from "../../components";
 import { getLatestSessionStart } from "../../domain/date-rules";
+import { formatNewlyDue } from "../../domain/reminder-text";
 import { sumRounds } from "../../domain/session";
 import { type LineDraft, parseDraftRounds } from "../../domain/session-lines";
-import { showToast } from "../../hooks/toast-store";
+import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
 import type { SessionFormData } from "../../services/sessions/session-service";
@@ -24,6 +22,9 @@ import { sumBy } from "../../utils/collections";
 import { formatRelativeDateTime } from "../../utils/format-date";
 import { formatCount, formatRounds, pluralize } from "../../utils/format-number";
 import { sessionFormSchema } from "../../validation/session-form";
+
+import { getInitialValues } from "./initial-values";
+import { LineList } from "./LineList";
 
 const RoundTotal = ({ lines }: { lines: LineDraft[] }) => {
   const rounds = sumBy(lines, parseDraftRounds);
@@ -45,7 +46,7 @@ type Props = {
 };
 
 export const SessionForm = ({ title, sessionId, params, data }: Props) => {
-  const navigation = useNavigation();
+  const leaveWithToast = useLeaveWithToast();
   const { sessions, adapters } = useServices();
   const form = useSchemaForm(sessionFormSchema, () => getInitialValues(params, data, adapters));
   const savedSession = params.sessionId ? data.session : null;
@@ -72,10 +73,10 @@ export const SessionForm = ({ title, sessionId, params, data }: Props) => {
         />
       }
       onSave={(input) => sessions.saveSession(sessionId, input)}
-      onSaved={(_result, { lines }) => {
+      onSaved={(newlyDue, { lines }) => {
         const rounds = formatRounds(sumRounds(lines));
-        showToast(savedSession ? `Session saved with ${rounds}.` : `${rounds} logged.`);
-        navigation.goBack();
+        const result = savedSession ? `Session saved with ${rounds}.` : `${rounds} logged.`;
+        leaveWithToast(`${result} ${formatNewlyDue(newlyDue)}`.trim());
       }}
     >
       <SelectField

@@ -1,6 +1,5 @@
 import { ScrollView } from "react-native";
 
-import { SessionForm } from "./SessionForm";
 import {
   Button,
   FallbackScreen,
@@ -12,6 +11,8 @@ import { useLiveQuery } from "../../hooks/use-live-query";
 import { useRecordId } from "../../hooks/use-record-id";
 import { useServices } from "../../hooks/use-services";
 import type { StackProps } from "../../types/navigation";
+
+import { SessionForm } from "./SessionForm";
 
 export const SessionFormScreen = ({ navigation, route: { params } }: StackProps<"SessionForm">) => {
   const sessionId = useRecordId(params.sessionId);

@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 
-import { ChartBars, PLOT_HEIGHT } from "./ChartBars";
 import { AppText, Panel, Stat, StatRow } from "../../components";
 import { sumRounds } from "../../domain/session";
 import type { MonthlyRounds } from "../../types/views";
 import { formatDate } from "../../utils/format-date";
 import { formatCount, formatRounds } from "../../utils/format-number";
+
+import { ChartBars, PLOT_HEIGHT } from "./ChartBars";
 
 type Props = { months: MonthlyRounds[] };
 

@@ -1,6 +1,5 @@
 import { SectionList } from "react-native";
 
-import { MonthlyChart } from "./MonthlyChart";
 import {
   Button,
   Divider,
@@ -18,6 +17,8 @@ import type { TabProps } from "../../types/navigation";
 import { sumBy } from "../../utils/collections";
 import { formatDate } from "../../utils/format-date";
 import { formatRounds } from "../../utils/format-number";
+
+import { MonthlyChart } from "./MonthlyChart";
 
 export const SessionListScreen = ({ navigation }: TabProps<"Sessions">) => {
   const { limit, loadNextPage } = usePageLimit(LIST_PAGE_SIZE);
@@ -44,13 +45,7 @@ export const SessionListScreen = ({ navigation }: TabProps<"Sessions">) => {
             key: String(month.monthStart),
             data: month.sessions,
           }))}
-          renderItem={({ item }) => (
-            <SessionRow
-              session={item}
-              dateCaption="weekday"
-              onPress={() => navigation.navigate("SessionDetail", { sessionId: item.id })}
-            />
-          )}
+          renderItem={({ item }) => <SessionRow session={item} dateCaption="weekday" />}
           renderSectionHeader={({ section }) => (
             <SectionHeader
               title={formatDate(section.monthStart, "longMonthAndYear")}

@@ -1,7 +1,5 @@
 import { Watch } from "react-hook-form";
 
-import type { AdjustmentFormProps } from "./adjustment-form-props";
-import { LotPreview } from "./LotPreview";
 import { CountField, DateField, FormScreen } from "../../components";
 import { useNow } from "../../hooks/use-now";
 import { useSchemaForm } from "../../hooks/use-schema-form";
@@ -10,6 +8,9 @@ import { toDateString } from "../../utils/dates";
 import { formatRounds } from "../../utils/format-number";
 import { parseWholeNumber } from "../../utils/parse-number";
 import { receiptFormSchema } from "../../validation/ammo-forms";
+
+import type { AdjustmentFormProps } from "./adjustment-form-props";
+import { LotPreview } from "./LotPreview";
 
 export const ReceiptForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFormProps) => {
   const { lot, adjustment: receipt } = data;

@@ -1,7 +1,5 @@
 import { Watch } from "react-hook-form";
 
-import type { AdjustmentFormProps } from "./adjustment-form-props";
-import { LotPreview } from "./LotPreview";
 import { CountField, FormScreen } from "../../components";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
@@ -9,6 +7,9 @@ import { getRecountChange } from "../../services/ammo/stock-service";
 import { formatRounds, formatSignedCount } from "../../utils/format-number";
 import { parseWholeNumber } from "../../utils/parse-number";
 import { recountFormSchema } from "../../validation/ammo-forms";
+
+import type { AdjustmentFormProps } from "./adjustment-form-props";
+import { LotPreview } from "./LotPreview";
 
 export const RecountForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFormProps) => {
   const { lot, adjustment: recount } = data;

@@ -17,6 +17,7 @@ import type { AmmoAdjustment } from "../../types/records";
 import type { AdjustmentLogEntry, AmmoLotWithStock, SessionWithLines } from "../../types/views";
 import type { AmmoLotInput } from "../../validation/ammo-forms";
 import type { ServiceContext } from "../service-context";
+
 import { requireAmmoLot, writeAmmoLot } from "./write-stock";
 
 export type AmmoList = { groups: CaliberGroup[]; depletedLots: AmmoLotWithStock[] };

@@ -8,6 +8,7 @@ import type { AmmoAdjustment } from "../../types/records";
 import type { AmmoLotWithStock } from "../../types/views";
 import type { ReceiptInput, RecountInput } from "../../validation/ammo-forms";
 import type { ServiceContext } from "../service-context";
+
 import { assertCorrectionAllowed, requireAmmoLot, writeReceipt } from "./write-stock";
 
 export type AdjustmentKey = { lotId: string; adjustmentId: string };

@@ -1,7 +1,9 @@
 import { countAmmoLots, sumQuantityOnHand } from "../../database/tables/ammo-lots";
 import { countFirearms } from "../../database/tables/firearms";
 import { countSessions, listSessions } from "../../database/tables/sessions";
+import { needsAttention, type ReminderStatus } from "../../domain/reminder-status";
 import type { SessionWithLines } from "../../types/views";
+import { listReminderStatuses } from "../reminders/reminder-statuses";
 import type { ServiceContext } from "../service-context";
 
 export type HomeSummary = {
@@ -10,15 +12,22 @@ export type HomeSummary = {
   roundsOnHand: number;
   sessionCount: number;
   lastSession: SessionWithLines | null;
+  dueReminders: ReminderStatus[];
+  nextReminder: ReminderStatus | null;
 };
 
-export const createHomeService = ({ database }: ServiceContext) => ({
+export const createHomeService = ({ database, clock }: ServiceContext) => ({
   loadHome: (): Promise<HomeSummary> =>
-    database.read(async (sql) => ({
-      firearmCount: await countFirearms(sql),
-      lotCount: await countAmmoLots(sql),
-      roundsOnHand: await sumQuantityOnHand(sql),
-      sessionCount: await countSessions(sql),
-      lastSession: (await listSessions(sql, 1))[0] ?? null,
-    })),
+    database.read(async (sql) => {
+      const reminders = await listReminderStatuses(sql, clock.now());
+      return {
+        firearmCount: await countFirearms(sql),
+        lotCount: await countAmmoLots(sql),
+        roundsOnHand: await sumQuantityOnHand(sql),
+        sessionCount: await countSessions(sql),
+        lastSession: (await listSessions(sql, 1))[0] ?? null,
+        dueReminders: reminders.filter(needsAttention),
+        nextReminder: reminders.find(({ state }) => state === "upcoming") ?? null,
+      };
+    }),
 });

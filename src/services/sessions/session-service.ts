@@ -5,11 +5,15 @@ import { getLastUsedLotIds, sumRoundsByMonth } from "../../database/tables/sessi
 import { findSession, listRecentLocations, listSessions } from "../../database/tables/sessions";
 import { getMonthRange, listRecentMonths } from "../../domain/date-rules";
 import { sortFirearms } from "../../domain/firearm";
+import { isDue, type ReminderStatus } from "../../domain/reminder-status";
 import type { LineOptions } from "../../domain/session-lines";
 import type { MonthlyRounds, SessionWithLines } from "../../types/views";
 import { groupBy } from "../../utils/collections";
 import type { SessionInput } from "../../validation/session-form";
+import type { NotificationService } from "../notifications/notification-service";
+import { listReminderStatuses } from "../reminders/reminder-statuses";
 import type { ServiceContext } from "../service-context";
+
 import { writeSession, writeSessionDeletion } from "./write-session";
 
 const CHART_MONTH_COUNT = 12;
@@ -24,7 +28,10 @@ export type SessionFormData = LineOptions & {
   recentLocations: string[];
 };
 
-export const createSessionService = ({ database, clock, crypto }: ServiceContext) => ({
+export const createSessionService = (
+  { database, clock, crypto }: ServiceContext,
+  notifications: NotificationService,
+) => ({
   loadSessionList: (limit: number): Promise<SessionList> =>
     database.read(async (sql) => {
       const sessions = await listSessions(sql, limit);
@@ -52,8 +59,20 @@ export const createSessionService = ({ database, clock, crypto }: ServiceContext
       recentLocations: await listRecentLocations(sql),
     })),
 
-  saveSession: (id: string, input: SessionInput): Promise<void> =>
-    database.write((sql) => writeSession(sql, { id, now: clock.now() }, input, crypto)),
+  /** Resolves with the reminders that this save pushed into due. */
+  saveSession: async (id: string, input: SessionInput): Promise<ReminderStatus[]> => {
+    const newlyDue = await database.write(async (sql) => {
+      const now = clock.now();
+      const firearmIds = input.lines.map((line) => line.firearmId);
+      const listDue = async () => (await listReminderStatuses(sql, now, firearmIds)).filter(isDue);
+
+      const alreadyDueIds = (await listDue()).map(({ reminder }) => reminder.id);
+      await writeSession(sql, { id, now }, input, crypto);
+      return (await listDue()).filter(({ reminder }) => !alreadyDueIds.includes(reminder.id));
+    });
+    void notifications.notifyNow(newlyDue);
+    return newlyDue;
+  },
 
   deleteSession: (id: string): Promise<void> =>
     database.write((sql) => writeSessionDeletion(sql, { id, now: clock.now() }, crypto)),

@@ -1,4 +1,3 @@
-import { validateLines } from "./validate-lines";
 import type { RecordWrite } from "../../database/record-writes";
 import { updateDeductionTimes, upsertAdjustment } from "../../database/tables/ammo-adjustments";
 import { replaceSessionLines } from "../../database/tables/session-lines";
@@ -7,6 +6,8 @@ import { assertSessionStartAllowed } from "../../domain/date-rules";
 import { getStockDeltas } from "../../domain/inventory";
 import type { CryptoAdapter, SqlExecutor } from "../../types/adapters";
 import type { SessionInput } from "../../validation/session-form";
+
+import { validateLines } from "./validate-lines";
 
 type StockChange = { deltas: Map<string, number>; reason: "session" | "sessionEdit" };
 

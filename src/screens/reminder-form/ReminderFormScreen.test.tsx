@@ -1,0 +1,25 @@
+import { expectText, fill, openTab, press, renderApp } from "../../../test/support/app-driver";
+import { createStockedLog } from "../../../test/support/stocked-log";
+
+beforeEach(async () => {
+  await renderApp((await createStockedLog()).services.adapters);
+  await openTab("Firearms");
+  await press(/^Glock 19/);
+  await press("Add reminder");
+});
+
+it("saves a suggested schedule", async () => {
+  await press("Replace recoil spring", "radio");
+
+  await press("Save reminder");
+
+  await expectText("0 of 3,000 rounds · 3,000 left");
+});
+
+it("requires an interval for a custom schedule", async () => {
+  await fill("Title", "Check optic battery");
+
+  await press("Save reminder");
+
+  await expectText("Enter rounds, days or both");
+});

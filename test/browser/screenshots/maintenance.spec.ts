@@ -1,0 +1,32 @@
+import { test } from "../support/app-driver";
+
+test("maintenance and reminders", async ({ app, capture }) => {
+  await app.launch({ log: "demo" });
+  await app.press(/^Log Clean and lubricate/);
+  await capture("maintenance-form");
+  await app.press("Part replacement", "radio");
+  await app.press("Save maintenance");
+  await capture("maintenance-form-part");
+  await app.press("Cleaning", "radio");
+  await app.press("Save maintenance");
+  await app.press(/^Log Storage check/);
+  await app.press("Save maintenance");
+  await capture("home-nothing-due");
+
+  await app.openTab("Firearms");
+  await app.press(/^Glock 19/);
+  await app.press(/^Replace recoil spring/);
+  await capture("reminder-form-edit");
+  await app.press("Active", "switch");
+  await app.press("Save reminder");
+  await app.openTab("Maintenance");
+  await app.scrollTo("Inspection");
+  await capture("firearm-detail-maintenance");
+  await app.press("Back");
+
+  await app.press(/^Ruger GP100/);
+  await capture("firearm-detail-suggestions");
+  await app.press("Add reminder");
+  await app.press("Storage check", "radio");
+  await capture("reminder-form");
+});
