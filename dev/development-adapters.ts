@@ -1,23 +1,35 @@
-import { Platform } from "react-native";
+import { isRunningInExpoGo } from "expo";
+import { DevSettings, Platform } from "react-native";
 
 import { createDeviceAdapters } from "../src/adapters/device-adapters";
+import { createSqliteDatabase } from "../src/adapters/sqlite-database";
 import type { Adapters } from "../src/types/adapters";
 
 import type { LaunchOptions } from "./launch-options";
-import { calendarDatePicker } from "./stand-ins/calendar-date-picker";
-import { createFakeNotifications } from "./stand-ins/fake-notifications";
+import { createPreviewAdapters } from "./preview/preview-adapters";
+import { createFakeBilling, STORE_STATES } from "./stand-ins/fake-billing";
 import { instrumentDatabase } from "./stand-ins/instrumented-database";
 
-/** A phone keeps its real adapters. The browser preview replaces those that need a phone. */
-export const createDevelopmentAdapters = (options: LaunchOptions) => {
-  const deviceAdapters = createDeviceAdapters(`${options.log}.db`);
-  const standIns = {
-    database: instrumentDatabase(deviceAdapters.database),
-    ...(Platform.OS === "web" && {
-      datePicker: calendarDatePicker,
-      notifications: createFakeNotifications(),
-    }),
-  };
-  const adapters: Adapters = { ...deviceAdapters, ...standIns };
-  return { adapters, standIns };
+const createPlatformAdapters = async (options: LaunchOptions): Promise<Partial<Adapters>> => {
+  if (Platform.OS === "web") {
+    return createPreviewAdapters(options.log);
+  }
+  // Expo Go has no SQLCipher.
+  return isRunningInExpoGo() ? { database: createSqliteDatabase("unencrypted.db") } : {};
+};
+
+/** A phone keeps its real adapters, except for billing. */
+export const createDevelopmentAdapters = async (options: LaunchOptions) => {
+  const adapters = { ...createDeviceAdapters(), ...(await createPlatformAdapters(options)) };
+  const billing = createFakeBilling(options.store);
+  if (Platform.OS !== "web") {
+    STORE_STATES.forEach((state) =>
+      DevSettings.addMenuItem(`Store: ${state}`, () => billing.setState(state)),
+    );
+  }
+  return {
+    ...adapters,
+    billing,
+    database: instrumentDatabase(adapters.database),
+  } satisfies Adapters;
 };

@@ -1,8 +1,11 @@
 import { parseInitialURLAsync } from "expo-linking";
 import { z } from "zod";
 
+import { STORE_STATES } from "./stand-ins/fake-billing";
+
 const launchOptionsSchema = z.object({
-  /** Each log has its own database, so sample data never mixes with typed data. */
+  store: z.enum(STORE_STATES).default("ready"),
+  /** A sample log only fills an empty database. In the browser each has its own. */
   log: z.enum(["empty", "demo", "large", "long-text"]).default("empty"),
   /** The first statement that contains this text fails. */
   failingSql: z.string().optional(),

@@ -8,14 +8,14 @@ import { seedSampleLog } from "./sample-logs/seed-sample-log";
 
 export const loadDevelopmentApp = async (): Promise<ComponentType> => {
   const options = await readLaunchOptions();
-  const { adapters, standIns } = createDevelopmentAdapters(options);
+  const adapters = await createDevelopmentAdapters(options);
   await seedSampleLog(adapters, options.log);
 
   if (options.failingSql) {
-    standIns.database.failNext(options.failingSql);
+    adapters.database.failNext(options.failingSql);
   }
   // Browser tests and the JavaScript console control the stand-ins through this global.
-  Object.assign(globalThis, { standIns });
+  Object.assign(globalThis, { standIns: adapters });
 
   // Skia binds to its WebAssembly module on import, so that must load before App does.
   if (Platform.OS === "web") {

@@ -1,5 +1,6 @@
 import { set } from "date-fns/set";
 import { subDays } from "date-fns/subDays";
+import { Asset } from "expo-asset";
 
 import type { Services } from "../../src/services/services";
 import type { FakeClock } from "../stand-ins/fake-clock";
@@ -7,6 +8,17 @@ import type { FakeClock } from "../stand-ins/fake-clock";
 import { writeDemoFirearms, writeDemoLots } from "./demo-inventory";
 import { writeDemoMaintenance } from "./demo-maintenance";
 import { saveSession } from "./factories";
+import pistolTarget from "./pistol-target.jpg";
+import rifleTarget from "./rifle-target.jpg";
+
+const LATEST_SESSION_DAYS_AGO = 5;
+
+const createTargetPhotos = async (services: Services) => {
+  const assets = await Asset.loadAsync([pistolTarget, rifleTarget]);
+  return Promise.all(
+    assets.map((asset) => services.photos.createDraftPhoto(asset.localUri ?? asset.uri)),
+  );
+};
 
 /** A year of a regular range shooter's records, ending today. */
 export const writeDemoLog = async (services: Services, clock: FakeClock): Promise<void> => {
@@ -45,7 +57,7 @@ export const writeDemoLog = async (services: Services, clock: FakeClock): Promis
     {
       location: "Oak Ridge Gun Club",
       notes: "Club match. Rifle zero held at 100 yards. Reloads on the move need work.",
-      daysAgo: [96, 34, 5],
+      daysAgo: [96, 34, LATEST_SESSION_DAYS_AGO],
       lines: [
         { firearmId: pistol.id, lotId: lots.pistol.id, rounds: 200 },
         { firearmId: rifle.id, lotId: lots.matchRifle.id, rounds: 150 },
@@ -55,7 +67,8 @@ export const writeDemoLog = async (services: Services, clock: FakeClock): Promis
   for (const { daysAgo, ...session } of routines) {
     for (const dayCount of daysAgo) {
       setClock(dayCount, 10);
-      await saveSession(services, session);
+      const photos = dayCount === LATEST_SESSION_DAYS_AGO ? await createTargetPhotos(services) : [];
+      await saveSession(services, { ...session, photos });
     }
   }
 };

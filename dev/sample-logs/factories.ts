@@ -31,6 +31,7 @@ export const saveFirearm = async (
     acquiredOn: null,
     startingRounds: 0,
     additionalCalibers: [],
+    photos: [],
     notes: "",
     ...fields,
   };
@@ -85,6 +86,7 @@ export const saveSession = async (
   const input: SessionInput = {
     startedAt: services.adapters.clock.now(),
     location: null,
+    photos: [],
     notes: "",
     lines: lines.map((line) => ({ id: createId(services), lotId: null, ...line })),
     ...fields,

@@ -2,7 +2,9 @@ import { selectNumber } from "../../src/database/statements";
 import { type Services, startServices } from "../../src/services/services";
 import type { Adapters } from "../../src/types/adapters";
 import type { LaunchOptions } from "../launch-options";
+import { createFakeBilling } from "../stand-ins/fake-billing";
 import { createFakeClock, type FakeClock } from "../stand-ins/fake-clock";
+import { createFakeNotifications } from "../stand-ins/fake-notifications";
 
 import { writeDemoLog } from "./demo-log";
 import { generateLog, LARGE_SCALE } from "./generate-log";
@@ -25,11 +27,17 @@ export const seedSampleLog = async (
     return;
   }
   const clock = createFakeClock(adapters.clock.now());
-  const services = await startServices({ ...adapters, clock });
+  const services = await startServices({
+    ...adapters,
+    clock,
+    billing: createFakeBilling(),
+    notifications: createFakeNotifications(),
+  });
   const rowCount = await services.database.read((sql) =>
     selectNumber(sql, "SELECT count(*) FROM firearms"),
   );
   if (rowCount === 0) {
+    await services.entitlement.buyPro();
     await LOG_WRITERS[log](services, clock);
   }
   await services.stop();

@@ -1,3 +1,4 @@
+import { existsSync, rmSync } from "node:fs";
 import { DatabaseSync } from "node:sqlite";
 
 import type { DatabaseAdapter, SqlExecutor } from "../../src/types/adapters";
@@ -16,6 +17,8 @@ const openSqlite = (filePath: string): DatabaseSync =>
   new DatabaseSync(filePath, { enableForeignKeyConstraints: false });
 
 export const createFileDatabase = (filePath: string): DatabaseAdapter => ({
+  exists: async () => existsSync(filePath),
+  deleteDatabase: async () => rmSync(filePath, { force: true }),
   openConnection: async () => {
     const connection = openSqlite(filePath);
     return { ...createExecutor(connection), close: async () => connection.close() };
@@ -24,8 +27,15 @@ export const createFileDatabase = (filePath: string): DatabaseAdapter => ({
 
 /** Keeps its content when closed, so a test can restart the app on it. */
 export const createMemoryDatabase = (): DatabaseAdapter => {
-  const connection = openSqlite(":memory:");
+  let connection: DatabaseSync | null = null;
   return {
-    openConnection: async () => ({ ...createExecutor(connection), close: async () => undefined }),
+    exists: async () => connection !== null,
+    deleteDatabase: async () => {
+      connection = null;
+    },
+    openConnection: async () => {
+      connection ??= openSqlite(":memory:");
+      return { ...createExecutor(connection), close: async () => undefined };
+    },
   };
 };

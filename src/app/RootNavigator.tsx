@@ -4,14 +4,20 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { dismissOverlay } from "../hooks/overlay-store";
 import { AmmoDetailScreen } from "../screens/ammo-detail/AmmoDetailScreen";
 import { AmmoFormScreen } from "../screens/ammo-form/AmmoFormScreen";
+import { CameraScreen } from "../screens/camera/CameraScreen";
 import { DueListScreen } from "../screens/due-list/DueListScreen";
 import { FirearmDetailScreen } from "../screens/firearm-detail/FirearmDetailScreen";
 import { FirearmFormScreen } from "../screens/firearm-form/FirearmFormScreen";
+import { LicensesScreen } from "../screens/licenses/LicensesScreen";
 import { MaintenanceFormScreen } from "../screens/maintenance-form/MaintenanceFormScreen";
+import { PhotoViewerScreen } from "../screens/photo-viewer/PhotoViewerScreen";
+import { PrivacyScreen } from "../screens/privacy/PrivacyScreen";
 import { ReminderFormScreen } from "../screens/reminder-form/ReminderFormScreen";
 import { SessionDetailScreen } from "../screens/session-detail/SessionDetailScreen";
 import { SessionFormScreen } from "../screens/session-form/SessionFormScreen";
+import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { StockAdjustmentScreen } from "../screens/stock-adjustment/StockAdjustmentScreen";
+import { UpgradeScreen } from "../screens/upgrade/UpgradeScreen";
 import { COLORS } from "../theme/tokens";
 import type { StackParams } from "../types/navigation";
 
@@ -23,6 +29,9 @@ const THEME: Theme = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: COLORS.background, card: COLORS.background },
 };
+
+// iOS 26 goes back on a swipe anywhere, which would take the viewer's own swipes.
+const PHOTO_VIEWER_OPTIONS = { animation: "fade", fullScreenGestureEnabled: false } as const;
 
 export const RootNavigator = () => (
   // A sheet or dialog belongs to the screen that opened it.
@@ -40,6 +49,16 @@ export const RootNavigator = () => (
       <Stack.Screen name="MaintenanceForm" component={MaintenanceFormScreen} />
       <Stack.Screen name="ReminderForm" component={ReminderFormScreen} />
       <Stack.Screen name="DueList" component={DueListScreen} />
+      <Stack.Screen name="Camera" component={CameraScreen} />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        options={PHOTO_VIEWER_OPTIONS}
+      />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="Upgrade" component={UpgradeScreen} />
     </Stack.Navigator>
   </NavigationContainer>
 );

@@ -28,6 +28,7 @@ const CONNECTION_SETTINGS = `
 const createDatabase = (connection: SqlConnection): Database => {
   const enqueueTask = createTaskQueue();
   const commitListeners = new Set<() => void>();
+  let closing: Promise<void> | undefined;
 
   return {
     read: (task) => enqueueTask(() => task(connection)),
@@ -40,7 +41,7 @@ const createDatabase = (connection: SqlConnection): Database => {
       commitListeners.add(listener);
       return () => commitListeners.delete(listener);
     },
-    close: () => enqueueTask(connection.close),
+    close: () => (closing ??= enqueueTask(connection.close)),
   };
 };
 

@@ -9,3 +9,14 @@ export const useAppStateChange = (onChange: (state: AppStateStatus) => void): vo
     return () => subscription.remove();
   }, []);
 };
+
+/** Runs `effect` on mount, and each time the app becomes active again. */
+export const useForegroundEffect = (effect: () => void): void => {
+  const runEffect = useEffectEvent(effect);
+  useEffect(() => runEffect(), []);
+  useAppStateChange((state) => {
+    if (state === "active") {
+      effect();
+    }
+  });
+};

@@ -1,5 +1,7 @@
 import type { ComponentType } from "react";
 
+import type { BillingAdapter } from "./billing";
+import type { DocumentAdapter, FileAdapter, ImageAdapter } from "./files";
 import type { Timestamp } from "./records";
 
 export type SqlValue = string | number | null;
@@ -17,13 +19,31 @@ export type SqlExecutor = {
 export type SqlConnection = SqlExecutor & { close: () => Promise<void> };
 
 export type DatabaseAdapter = {
+  exists: () => Promise<boolean>;
+  /** Creates the database when it does not exist. */
   openConnection: () => Promise<SqlConnection>;
+  deleteDatabase: () => Promise<void>;
+};
+
+export type SecureStoreKey = "databaseKey" | "vault" | "entitlement";
+
+export type SecureStoreAdapter = {
+  getItem: (key: SecureStoreKey) => Promise<string | null>;
+  setItem: (key: SecureStoreKey, value: string) => Promise<void>;
+  deleteItem: (key: SecureStoreKey) => Promise<void>;
+};
+
+export type AuthenticationAdapter = {
+  /** False when the phone has neither biometrics nor a passcode. */
+  isAvailable: () => Promise<boolean>;
+  authenticate: (promptMessage: string) => Promise<boolean>;
 };
 
 export type Clock = { now: () => Timestamp };
 
 export type CryptoAdapter = {
   createUuid: () => string;
+  getRandomBytes: (byteCount: number) => Uint8Array;
 };
 
 export type DatePickerRequest = {
@@ -72,4 +92,12 @@ export type Adapters = {
   crypto: CryptoAdapter;
   datePicker: DatePickerAdapter;
   notifications: NotificationAdapter;
+  secureStore: SecureStoreAdapter;
+  files: FileAdapter;
+  images: ImageAdapter;
+  documents: DocumentAdapter;
+  cameraPermission: Pick<PermissionAdapter, "requestPermission">;
+  authentication: AuthenticationAdapter;
+  systemSettings: { openSettings: () => Promise<void> };
+  billing: BillingAdapter;
 };

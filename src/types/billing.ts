@@ -18,3 +18,7 @@ export type BillingAdapter = {
   buy: () => Promise<PurchaseResult>;
   restore: () => Promise<RestoreResult>;
 };
+
+export type LimitName = "firearms" | "lots" | "entries";
+
+export type UpgradeReason = LimitName | "export" | "sync";

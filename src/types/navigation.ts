@@ -2,7 +2,8 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { MaintenanceKind } from "./records";
+import type { UpgradeReason } from "./billing";
+import type { MaintenanceKind, PhotoFields } from "./records";
 
 export type TabParams = {
   Home: undefined;
@@ -30,6 +31,12 @@ export type StackParams = {
   };
   ReminderForm: { firearmId: string; reminderId?: string };
   DueList: undefined;
+  Camera: undefined;
+  PhotoViewer: { photos: PhotoFields[]; initialIndex: number };
+  Settings: undefined;
+  Privacy: undefined;
+  Licenses: undefined;
+  Upgrade: { reason?: UpgradeReason };
 };
 
 export type StackProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

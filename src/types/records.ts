@@ -1,3 +1,5 @@
+import type { ImageSize, StoragePath } from "./files";
+
 /** A calendar date as `YYYY-MM-DD`. It has no time zone, so it reads the same everywhere. */
 export type DateString = string;
 
@@ -114,3 +116,14 @@ export type ReminderRuleFields = {
 export type ReminderRule = RecordMetadata & ReminderRuleFields;
 
 export type Preferences = RecordMetadata & { currency: string };
+
+export type PhotoFields = ImageSize & { id: string; localPath: StoragePath; takenAt: Timestamp };
+
+/** A photo belongs to either a session or a firearm. */
+export type Photo = PhotoFields & { sessionId: string | null; firearmId: string | null };
+
+/** Settings that stay on this phone. */
+export type DeviceSettings = {
+  isAppLockOn: boolean;
+  areScanlinesOn: boolean;
+};

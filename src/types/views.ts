@@ -32,7 +32,7 @@ export type NamedSessionLine = SessionLine & {
   lotName: string | null;
 };
 
-export type SessionWithLines = Session & { lines: NamedSessionLine[] };
+export type SessionWithLines = Session & { lines: NamedSessionLine[]; photoCount: number };
 
 export type MaintenanceEventWithRounds = MaintenanceEvent & { roundsAtEvent: number };
 

@@ -9,6 +9,7 @@ import {
   createRequiredTextSchema,
   dateSchema,
   notesSchema,
+  photosSchema,
 } from "./form-fields";
 import { LIMITS } from "./limits";
 
@@ -31,6 +32,7 @@ export const firearmFormSchema = z.object({
       `A caliber can be up to ${LIMITS.nameLength} characters`,
     ),
   notes: notesSchema,
+  photos: photosSchema,
 });
 
 export type FirearmFormValues = z.input<typeof firearmFormSchema>;

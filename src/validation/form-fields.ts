@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import type { PhotoFields } from "../types/records";
 import { formatCount } from "../utils/format-number";
 import { parseMoney } from "../utils/money";
 import { parseWholeNumber } from "../utils/parse-number";
@@ -61,3 +62,7 @@ export const notesSchema = createTextSchema("Notes", LIMITS.notesLength);
 export const caliberSchema = createRequiredTextSchema("Caliber", LIMITS.nameLength);
 
 export const dateSchema = z.iso.date("Enter a valid date");
+
+export const photosSchema = z
+  .array(z.custom<PhotoFields>())
+  .max(LIMITS.photos, `Keep up to ${LIMITS.photos} photos`);

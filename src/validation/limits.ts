@@ -7,6 +7,7 @@ export const LIMITS = {
   grain: 10_000,
   lineRounds: 10_000,
   sessionLines: 50,
+  photos: 10,
   intervalDays: 36_500,
   /** In whole currency units. */
   amount: 100_000_000,

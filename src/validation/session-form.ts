@@ -1,6 +1,11 @@
 import { z } from "zod";
 
-import { createOptionalTextSchema, createRequiredCountSchema, notesSchema } from "./form-fields";
+import {
+  createOptionalTextSchema,
+  createRequiredCountSchema,
+  notesSchema,
+  photosSchema,
+} from "./form-fields";
 import { LIMITS } from "./limits";
 
 /** The value of a line's `firearmId` or `lotId` before the owner has chosen one. */
@@ -20,6 +25,7 @@ export const sessionFormSchema = z.object({
     .array(sessionLineSchema)
     .min(1, "Add at least one firearm")
     .max(LIMITS.sessionLines, `A session can have up to ${LIMITS.sessionLines} lines`),
+  photos: photosSchema,
   notes: notesSchema,
 });
 

@@ -7,3 +7,5 @@ jest.mock(
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 
 afterEach(() => setTimeZone("UTC"));
+
+jest.mock("expo-camera", () => require("./expo-camera-mock"));

@@ -1,8 +1,7 @@
 import { calendarDatePicker } from "../../dev/stand-ins/calendar-date-picker";
 import { createFakeClock } from "../../dev/stand-ins/fake-clock";
-import { createFakeNotifications } from "../../dev/stand-ins/fake-notifications";
 import { instrumentDatabase } from "../../dev/stand-ins/instrumented-database";
-import { nodeCrypto } from "../../dev/stand-ins/node-crypto";
+import { createNodeAdapters } from "../../dev/stand-ins/node-adapters";
 import { createMemoryDatabase } from "../../dev/stand-ins/node-database";
 import { startServices } from "../../src/services/services";
 
@@ -10,11 +9,12 @@ export * from "../../dev/sample-logs/factories";
 
 /** The clock starts at noon, local time, on 15 October 2026. */
 export const createTestAdapters = (overrides = {}) => ({
+  ...createNodeAdapters(),
   database: instrumentDatabase(createMemoryDatabase()),
   clock: createFakeClock("2026-10-15T12:00"),
-  crypto: nodeCrypto,
+
   datePicker: calendarDatePicker,
-  notifications: createFakeNotifications(),
+
   ...overrides,
 });
 
@@ -26,7 +26,7 @@ export const getQuantityOnHand = async (services, lot) =>
   (await services.ammo.loadAmmoDetail(lot.id, 1)).lot.quantityOnHand;
 
 export const getTotalRounds = async (services, firearm) =>
-  (await services.firearms.loadFirearm(firearm.id)).totalRounds;
+  (await services.firearms.loadFirearmForm(firearm.id)).firearm.totalRounds;
 
 /** Returns `[reason, delta]` pairs, newest first. */
 export const getAdjustmentLog = async (services, lot) =>
@@ -43,3 +43,8 @@ export const changeFirstLine = (session, changes) => ({
   ...session,
   lines: [{ ...session.lines[0], ...changes }, ...session.lines.slice(1)],
 });
+
+export const createDraftPhoto = (services, content = "JPEG") =>
+  services.photos.createDraftPhoto(`data:image/jpeg;base64,${btoa(content)}`);
+
+export const listPhotoFiles = (services) => services.adapters.files.listFiles("photos");

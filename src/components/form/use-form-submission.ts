@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { type FieldPath, type FieldValues, useFormState } from "react-hook-form";
 
+import { FreeLimitError } from "../../domain/free-limits";
 import { showToast } from "../../hooks/toast-store";
 import { type Form, SERVICE_ERROR_TYPE } from "../../hooks/use-schema-form";
 import { getUserMessage, UserFacingError } from "../../utils/errors";
@@ -53,7 +54,9 @@ export const useFormSubmission = <Values extends FieldValues, Input, Result>({
   };
 
   const showFailure = (error: unknown): void => {
-    if (error instanceof UserFacingError && error.field) {
+    if (error instanceof FreeLimitError) {
+      navigation.navigate("Upgrade", { reason: error.limit });
+    } else if (error instanceof UserFacingError && error.field) {
       const name = error.field as FieldPath<Values>;
       form.setError(
         name,

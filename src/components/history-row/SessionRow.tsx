@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import { getSessionTitle, summarizeFirearms, sumRounds } from "../../domain/session";
 import type { SessionWithLines } from "../../types/views";
-import { formatCount, pluralize } from "../../utils/format-number";
+import { formatCount, formatQuantity, pluralize } from "../../utils/format-number";
+import { joinDetails } from "../../utils/format-text";
 
 import { HistoryRow } from "./HistoryRow";
 
@@ -21,7 +22,13 @@ export const SessionRow = ({ session, subtitle, dateCaption }: Props) => {
       date={session.startedAt}
       dateCaption={dateCaption}
       title={getSessionTitle(session)}
-      subtitle={subtitle ?? summarizeFirearms(session.lines)}
+      subtitle={
+        subtitle ??
+        joinDetails(
+          summarizeFirearms(session.lines),
+          session.photoCount > 0 && formatQuantity(session.photoCount, "photo"),
+        )
+      }
       value={formatCount(rounds)}
       valueLabel={pluralize(rounds, "round")}
       onPress={() => navigation.navigate("SessionDetail", { sessionId: session.id })}

@@ -54,6 +54,9 @@ export const listFirearmEvents = async (
   return rows.map(parseRow);
 };
 
+export const countEvents = (sql: SqlExecutor): Promise<number> =>
+  selectNumber(sql, `SELECT count(*) FROM ${VISIBLE_EVENTS}`);
+
 export const countFirearmEvents = (sql: SqlExecutor, firearmId: string): Promise<number> =>
   selectNumber(sql, `SELECT count(*) FROM ${VISIBLE_EVENTS} AND firearmId = $firearmId`, {
     $firearmId: firearmId,

@@ -14,8 +14,10 @@ const selectSessions = async (
   condition: string,
   parameters: SqlParameters & { $limit: number },
 ): Promise<SessionWithLines[]> => {
-  const sessions = await sql.selectRows<Session>(
-    `SELECT * FROM sessions WHERE ${condition} ORDER BY startedAt DESC, id DESC LIMIT $limit`,
+  const sessions = await sql.selectRows<Session & { photoCount: number }>(
+    `SELECT *,
+       (SELECT count(*) FROM photos WHERE sessionId = sessions.id AND deletedAt IS NULL) AS photoCount
+     FROM sessions WHERE ${condition} ORDER BY startedAt DESC, id DESC LIMIT $limit`,
     parameters,
   );
   const sessionIds = sessions.map((session) => session.id);

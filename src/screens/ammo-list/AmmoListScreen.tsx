@@ -11,9 +11,9 @@ import {
 } from "../../components";
 import type { CaliberGroup } from "../../domain/ammo-lot";
 import { useLiveQuery } from "../../hooks/use-live-query";
+import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { useServices } from "../../hooks/use-services";
 import type { AmmoList } from "../../services/ammo/ammo-service";
-import type { TabProps } from "../../types/navigation";
 import type { AmmoLotWithStock } from "../../types/views";
 import { formatCount, formatQuantity, pluralize } from "../../utils/format-number";
 
@@ -40,7 +40,8 @@ const LotSectionHeader = ({ section: { group, data } }: { section: Section }) =>
     <SectionHeader title="Depleted" detail={formatQuantity(data.length, "lot")} />
   );
 
-export const AmmoListScreen = ({ navigation }: TabProps<"Ammo">) => {
+export const AmmoListScreen = () => {
+  const openCreateForm = useOpenCreateForm();
   const { status, data: list } = useLiveQuery(useServices().ammo.loadAmmoList);
 
   return (
@@ -50,7 +51,7 @@ export const AmmoListScreen = ({ navigation }: TabProps<"Ammo">) => {
         <Button
           icon="plus"
           label="Add ammunition"
-          onPress={() => navigation.navigate("AmmoForm", {})}
+          onPress={() => openCreateForm("AmmoForm", {})}
           className="grow"
         />
       }

@@ -4,11 +4,13 @@ import { Pressable, View } from "react-native";
 import { AppText, Button, REMINDER_COLORS, ReminderBadge, ReminderMeter } from "../../components";
 import { getFirearmName } from "../../domain/firearm";
 import type { ReminderStatus } from "../../domain/reminder-status";
+import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { COLORS } from "../../theme/tokens";
 
 type Props = { status: ReminderStatus };
 
 export const DueCard = ({ status }: Props) => {
+  const openCreateForm = useOpenCreateForm();
   const navigation = useNavigation();
   const { firearmId, title, kind, part } = status.reminder;
   const firearmName = getFirearmName(status.reminder);
@@ -40,7 +42,7 @@ export const DueCard = ({ status }: Props) => {
           variant="outlined"
           label="Log"
           accessibilityLabel={`Log ${title} for ${firearmName}`}
-          onPress={() => navigation.navigate("MaintenanceForm", { firearmId, kind, part })}
+          onPress={() => openCreateForm("MaintenanceForm", { firearmId, kind, part })}
           className="self-stretch"
         />
       </View>

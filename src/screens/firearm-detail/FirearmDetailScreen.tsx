@@ -6,6 +6,7 @@ import {
   DeleteButton,
   FallbackScreen,
   HistoryList,
+  PhotoSection,
   SegmentedTabs,
   SessionRow,
   StackScreen,
@@ -14,6 +15,7 @@ import { getFirearmName } from "../../domain/firearm";
 import { summarizeLots } from "../../domain/session";
 import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useLiveQuery } from "../../hooks/use-live-query";
+import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { DETAIL_PAGE_SIZE, usePageLimit } from "../../hooks/use-page-limit";
 import { useServices } from "../../hooks/use-services";
 import type { FirearmDetail } from "../../services/firearms/firearm-service";
@@ -48,6 +50,7 @@ const getMaintenanceHistory = ({ events, eventCount, currency }: FirearmDetail) 
 });
 
 export const FirearmDetailScreen = ({ navigation, route }: StackProps<"FirearmDetail">) => {
+  const openCreateForm = useOpenCreateForm();
   const { firearmId } = route.params;
   const { firearms } = useServices();
   const leaveWithToast = useLeaveWithToast();
@@ -71,12 +74,12 @@ export const FirearmDetailScreen = ({ navigation, route }: StackProps<"FirearmDe
             icon="plus"
             label="Session"
             accessibilityLabel="Log session"
-            onPress={() => navigation.navigate("SessionForm", { firearmId })}
+            onPress={() => openCreateForm("SessionForm", { firearmId })}
             className="grow"
           />
           <Button
             label="Log maintenance"
-            onPress={() => navigation.navigate("MaintenanceForm", { firearmId })}
+            onPress={() => openCreateForm("MaintenanceForm", { firearmId })}
             className="grow"
           />
         </>
@@ -96,6 +99,7 @@ export const FirearmDetailScreen = ({ navigation, route }: StackProps<"FirearmDe
         footer={
           <View>
             <FirearmProperties firearm={firearm} />
+            <PhotoSection title="Photos" photos={detail.photos} />
             <DeleteButton
               label="Delete firearm"
               question={`Delete ${getFirearmName(firearm)}?`}

@@ -3,6 +3,7 @@ import {
   DateField,
   FormScreen,
   NotesField,
+  PhotosField,
   RadioField,
   SecretField,
   SectionHeader,
@@ -11,13 +12,13 @@ import {
 import { FIREARM_TYPE_LABELS, getFirearmName } from "../../domain/firearm";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
-import type { Firearm } from "../../types/records";
+import type { FirearmFormData } from "../../services/firearms/firearm-service";
 import { firearmFormSchema, type FirearmFormValues } from "../../validation/firearm-form";
 
 import { AdditionalCalibersField } from "./AdditionalCalibersField";
 import { IdentityFields } from "./IdentityFields";
 
-const toFormValues = (firearm: Firearm | null): FirearmFormValues => ({
+const toFormValues = ({ firearm, photos }: FirearmFormData): FirearmFormValues => ({
   make: firearm?.make ?? "",
   model: firearm?.model ?? "",
   caliber: firearm?.caliber ?? "",
@@ -28,18 +29,19 @@ const toFormValues = (firearm: Firearm | null): FirearmFormValues => ({
   startingRounds: firearm?.startingRounds ? String(firearm.startingRounds) : "",
   additionalCalibers: firearm?.additionalCalibers ?? [],
   notes: firearm?.notes ?? "",
+  photos,
 });
 
 type Props = {
   title: string;
   firearmId: string;
-  firearm: Firearm | null;
+  data: FirearmFormData;
   onSaved: (firearmName: string) => void;
 };
 
-export const FirearmForm = ({ title, firearmId, firearm, onSaved }: Props) => {
+export const FirearmForm = ({ title, firearmId, data, onSaved }: Props) => {
   const { firearms } = useServices();
-  const form = useSchemaForm(firearmFormSchema, () => toFormValues(firearm));
+  const form = useSchemaForm(firearmFormSchema, () => toFormValues(data));
 
   return (
     <FormScreen
@@ -71,6 +73,8 @@ export const FirearmForm = ({ title, firearmId, firearm, onSaved }: Props) => {
       />
       <AdditionalCalibersField form={form} />
       <NotesField form={form} name="notes" />
+      <SectionHeader title="For insurance" className="mt-1" />
+      <PhotosField form={form} name="photos" label="Photos" />
     </FormScreen>
   );
 };

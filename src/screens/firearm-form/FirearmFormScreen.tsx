@@ -10,11 +10,11 @@ import { FirearmForm } from "./FirearmForm";
 export const FirearmFormScreen = ({ navigation, route: { params } }: StackProps<"FirearmForm">) => {
   const givenId = params.firearmId ?? params.newRecordId;
   const firearmId = useRecordId(givenId);
-  const query = useLiveQuery(useServices().firearms.loadFirearm, firearmId);
+  const { status, data } = useLiveQuery(useServices().firearms.loadFirearmForm, firearmId);
   const title = params.firearmId ? "Edit firearm" : "Add firearm";
 
-  if (query.status !== "ready") {
-    return <FallbackScreen title={title} status={query.status} />;
+  if (!data) {
+    return <FallbackScreen title={title} status={status} />;
   }
 
   const leaveForm = (firearmName: string) => {
@@ -26,7 +26,5 @@ export const FirearmFormScreen = ({ navigation, route: { params } }: StackProps<
     }
   };
 
-  return (
-    <FirearmForm title={title} firearmId={firearmId} firearm={query.data} onSaved={leaveForm} />
-  );
+  return <FirearmForm title={title} firearmId={firearmId} data={data} onSaved={leaveForm} />;
 };

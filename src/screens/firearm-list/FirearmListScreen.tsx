@@ -12,12 +12,13 @@ import {
 } from "../../components";
 import { matchesFirearm } from "../../domain/firearm";
 import { useLiveQuery } from "../../hooks/use-live-query";
+import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { useServices } from "../../hooks/use-services";
-import type { TabProps } from "../../types/navigation";
 
 import { FirearmCard } from "./FirearmCard";
 
-export const FirearmListScreen = ({ navigation }: TabProps<"Firearms">) => {
+export const FirearmListScreen = () => {
+  const openCreateForm = useOpenCreateForm();
   const { status, data: firearms } = useLiveQuery(useServices().firearms.loadFirearmList);
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
@@ -54,7 +55,7 @@ export const FirearmListScreen = ({ navigation }: TabProps<"Firearms">) => {
         <Button
           icon="plus"
           label="Add firearm"
-          onPress={() => navigation.navigate("FirearmForm", {})}
+          onPress={() => openCreateForm("FirearmForm", {})}
           className="grow"
         />
       }

@@ -11,8 +11,8 @@ import {
   TabScreen,
 } from "../../components";
 import { useLiveQuery } from "../../hooks/use-live-query";
+import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { useServices } from "../../hooks/use-services";
-import type { TabProps } from "../../types/navigation";
 import { formatCount, pluralize } from "../../utils/format-number";
 
 import { DueSection } from "./DueSection";
@@ -21,7 +21,8 @@ import { SetupPrompts } from "./SetupPrompts";
 
 const TITLE = "RangeTally";
 
-export const HomeScreen = ({ navigation }: TabProps<"Home">) => {
+export const HomeScreen = () => {
+  const openCreateForm = useOpenCreateForm();
   const { status, data: home } = useLiveQuery(useServices().home.loadHome);
 
   if (!home) {
@@ -41,14 +42,14 @@ export const HomeScreen = ({ navigation }: TabProps<"Home">) => {
         <Button
           variant="outlined"
           label="Repeat last"
-          onPress={() => navigation.navigate("SessionForm", { repeatSessionId: lastSession.id })}
+          onPress={() => openCreateForm("SessionForm", { repeatSessionId: lastSession.id })}
           className="grow"
         />
       )}
       <Button
         icon="plus"
         label="Log session"
-        onPress={() => navigation.navigate("SessionForm", {})}
+        onPress={() => openCreateForm("SessionForm", {})}
         className="grow"
       />
     </>

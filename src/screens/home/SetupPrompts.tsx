@@ -1,12 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { Button, PromptPanel } from "../../components";
+import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 
 type Props = { needsFirearm: boolean; needsAmmo: boolean };
 
 export const SetupPrompts = ({ needsFirearm, needsAmmo }: Props) => {
-  const navigation = useNavigation();
+  const openCreateForm = useOpenCreateForm();
 
   return (
     <View className="gap-3.5">
@@ -19,7 +19,7 @@ export const SetupPrompts = ({ needsFirearm, needsAmmo }: Props) => {
           <Button
             icon="plus"
             label="Add firearm"
-            onPress={() => navigation.navigate("FirearmForm", {})}
+            onPress={() => openCreateForm("FirearmForm", {})}
           />
         </PromptPanel>
       )}
@@ -33,7 +33,7 @@ export const SetupPrompts = ({ needsFirearm, needsAmmo }: Props) => {
             variant="outlined"
             icon="plus"
             label="Add ammunition"
-            onPress={() => navigation.navigate("AmmoForm", {})}
+            onPress={() => openCreateForm("AmmoForm", {})}
           />
         </PromptPanel>
       )}

@@ -9,6 +9,7 @@ import {
   NotesSection,
   PAGE_SCROLL_PROPS,
   Panel,
+  PhotoSection,
   SectionHeader,
   StackScreen,
   Stat,
@@ -16,6 +17,7 @@ import {
 import { getSessionTitle, sumRounds } from "../../domain/session";
 import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useLiveQuery } from "../../hooks/use-live-query";
+import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { useServices } from "../../hooks/use-services";
 import type { StackProps } from "../../types/navigation";
 import { formatDate } from "../../utils/format-date";
@@ -25,6 +27,7 @@ import { joinDetails } from "../../utils/format-text";
 import { LineCard } from "./LineCard";
 
 export const SessionDetailScreen = ({ navigation, route }: StackProps<"SessionDetail">) => {
+  const openCreateForm = useOpenCreateForm();
   const { sessionId } = route.params;
   const { sessions } = useServices();
   const leaveWithToast = useLeaveWithToast();
@@ -43,7 +46,7 @@ export const SessionDetailScreen = ({ navigation, route }: StackProps<"SessionDe
       actions={
         <Button
           label="Repeat this session"
-          onPress={() => navigation.navigate("SessionForm", { repeatSessionId: sessionId })}
+          onPress={() => openCreateForm("SessionForm", { repeatSessionId: sessionId })}
           className="grow"
         />
       }
@@ -75,6 +78,7 @@ export const SessionDetailScreen = ({ navigation, route }: StackProps<"SessionDe
             <LineCard key={line.id} line={line} />
           ))}
         </View>
+        <PhotoSection title="Targets" photos={session.photos} />
         <NotesSection notes={session.notes} />
         <DeleteButton
           label="Delete session"

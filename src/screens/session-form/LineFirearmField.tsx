@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { Pressable, View } from "react-native";
 
 import {
@@ -13,6 +12,7 @@ import {
 import { getFirearmName } from "../../domain/firearm";
 import { DELETED_FIREARM_LABEL } from "../../domain/session";
 import { getDefaultLotId, listCompatibleLots } from "../../domain/session-lines";
+import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { setFieldValue } from "../../hooks/use-schema-form";
 import { UNSELECTED } from "../../validation/session-form";
 
@@ -30,8 +30,8 @@ const getFirearmLabel = ({ options }: LineProps, firearmId: string): string => {
 type Props = LineProps & { onRemove?: () => void };
 
 export const LineFirearmField = ({ onRemove, ...props }: Props) => {
+  const openCreateForm = useOpenCreateForm();
   const { form, options, lineIndex } = props;
-  const navigation = useNavigation();
   const {
     frameRef,
     value: firearmId,
@@ -57,7 +57,7 @@ export const LineFirearmField = ({ onRemove, ...props }: Props) => {
         variant="outlined"
         icon="plus"
         label="New firearm"
-        onPress={() => navigation.navigate("FirearmForm", { newRecordId: reserveFirearmId() })}
+        onPress={() => openCreateForm("FirearmForm", { newRecordId: reserveFirearmId() })}
       />,
     );
     if (selectedId && selectedId !== firearmId) {

@@ -12,6 +12,7 @@ import {
 import { getLotName } from "../../domain/ammo-lot";
 import { getLineLotLabel, NO_TRACKED_LOT_LABEL } from "../../domain/session";
 import { listCompatibleLots } from "../../domain/session-lines";
+import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { setFieldValue } from "../../hooks/use-schema-form";
 import type { AmmoLotWithStock } from "../../types/views";
 import { formatDate } from "../../utils/format-date";
@@ -44,6 +45,7 @@ const toOptions = (lots: AmmoLotWithStock[]): Option<string | null>[] => [
 ];
 
 export const LineLotField = ({ form, options, lineIndex }: LineProps) => {
+  const openCreateForm = useOpenCreateForm();
   const navigation = useNavigation();
   const name = `lines.${lineIndex}.lotId` as const;
   const firearmId = useWatch({ control: form.control, name: `lines.${lineIndex}.firearmId` });
@@ -80,9 +82,7 @@ export const LineLotField = ({ form, options, lineIndex }: LineProps) => {
             variant="outlined"
             icon="plus"
             label="New lot"
-            onPress={() =>
-              navigation.navigate("AmmoForm", { newRecordId: reserveLotId(), caliber })
-            }
+            onPress={() => openCreateForm("AmmoForm", { newRecordId: reserveLotId(), caliber })}
             className="grow"
           />
         </ButtonRow>

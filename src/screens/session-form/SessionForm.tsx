@@ -3,6 +3,7 @@ import { Watch } from "react-hook-form";
 import {
   FormScreen,
   NotesField,
+  PhotosField,
   requestDate,
   SelectField,
   Stat,
@@ -96,6 +97,7 @@ export const SessionForm = ({ title, sessionId, params, data }: Props) => {
         suggestions={data.recentLocations}
       />
       <LineList form={form} options={data} savedSession={savedSession} />
+      <PhotosField form={form} name="photos" label="Target photos" />
       <NotesField form={form} name="notes" placeholder="Drills, distances, malfunctions" />
     </FormScreen>
   );

@@ -8,13 +8,15 @@ import {
   StackScreen,
 } from "../../components";
 import { useLiveQuery } from "../../hooks/use-live-query";
+import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { useRecordId } from "../../hooks/use-record-id";
 import { useServices } from "../../hooks/use-services";
 import type { StackProps } from "../../types/navigation";
 
 import { SessionForm } from "./SessionForm";
 
-export const SessionFormScreen = ({ navigation, route: { params } }: StackProps<"SessionForm">) => {
+export const SessionFormScreen = ({ route: { params } }: StackProps<"SessionForm">) => {
+  const openCreateForm = useOpenCreateForm();
   const sessionId = useRecordId(params.sessionId);
   const { sessions, adapters } = useServices();
   const { status, data } = useLiveQuery(
@@ -40,7 +42,7 @@ export const SessionFormScreen = ({ navigation, route: { params } }: StackProps<
               icon="plus"
               label="Add firearm"
               onPress={() =>
-                navigation.navigate("FirearmForm", { newRecordId: adapters.crypto.createUuid() })
+                openCreateForm("FirearmForm", { newRecordId: adapters.crypto.createUuid() })
               }
             />
           </PromptPanel>

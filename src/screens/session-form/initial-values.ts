@@ -21,6 +21,7 @@ export const getInitialValues = (
         lotId,
         rounds: String(rounds),
       })),
+      photos: data.photos,
       notes: session.notes,
     };
   }
@@ -32,6 +33,7 @@ export const getInitialValues = (
     startedAt: clock.now(),
     location: session?.location ?? "",
     lines: drafts.map((draft) => ({ ...draft, id: crypto.createUuid() })),
+    photos: [],
     notes: "",
   };
 };

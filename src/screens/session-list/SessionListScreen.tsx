@@ -11,16 +11,17 @@ import {
   TabScreen,
 } from "../../components";
 import { useLiveQuery } from "../../hooks/use-live-query";
+import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { LIST_PAGE_SIZE, usePageLimit } from "../../hooks/use-page-limit";
 import { useServices } from "../../hooks/use-services";
-import type { TabProps } from "../../types/navigation";
 import { sumBy } from "../../utils/collections";
 import { formatDate } from "../../utils/format-date";
 import { formatRounds } from "../../utils/format-number";
 
 import { MonthlyChart } from "./MonthlyChart";
 
-export const SessionListScreen = ({ navigation }: TabProps<"Sessions">) => {
+export const SessionListScreen = () => {
+  const openCreateForm = useOpenCreateForm();
   const { limit, loadNextPage } = usePageLimit(LIST_PAGE_SIZE);
   const { status, data: list } = useLiveQuery(useServices().sessions.loadSessionList, limit);
 
@@ -31,7 +32,7 @@ export const SessionListScreen = ({ navigation }: TabProps<"Sessions">) => {
         <Button
           icon="plus"
           label="Log session"
-          onPress={() => navigation.navigate("SessionForm", {})}
+          onPress={() => openCreateForm("SessionForm", {})}
           className="grow"
         />
       }

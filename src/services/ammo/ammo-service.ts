@@ -38,7 +38,7 @@ export type AmmoFormData = {
   recentBrands: string[];
 };
 
-export const createAmmoService = ({ database, clock, crypto }: ServiceContext) => ({
+export const createAmmoService = ({ database, clock, crypto, limits }: ServiceContext) => ({
   loadAmmoList: async (): Promise<AmmoList> => {
     const lots = await database.read(listAmmoLots);
     return {
@@ -75,7 +75,7 @@ export const createAmmoService = ({ database, clock, crypto }: ServiceContext) =
     }),
 
   saveAmmoLot: (id: string, input: AmmoLotInput): Promise<AmmoLotWithStock> =>
-    database.write(async (sql) => {
+    limits.writeWithinLimits(async (sql) => {
       await writeAmmoLot(sql, { id, now: clock.now() }, input, crypto);
       return requireAmmoLot(sql, id);
     }),

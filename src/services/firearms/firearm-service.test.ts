@@ -45,10 +45,12 @@ it("clears the serial and notes of a deleted firearm", async () => {
 
 it("raises updatedAt when the clock has gone backwards", async () => {
   const { services, firearm } = await createStockedLog();
-  const { updatedAt } = await services.firearms.loadFirearm(firearm.id);
+  const { updatedAt } = (await services.firearms.loadFirearmForm(firearm.id)).firearm;
   services.adapters.clock.setTime(toTimestamp("2026-10-15T11:00"));
 
   await saveFirearm(services, { ...firearm, nickname: "Carry" });
 
-  expect((await services.firearms.loadFirearm(firearm.id)).updatedAt).toBe(updatedAt + 1);
+  expect((await services.firearms.loadFirearmForm(firearm.id)).firearm.updatedAt).toBe(
+    updatedAt + 1,
+  );
 });

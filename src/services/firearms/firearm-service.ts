@@ -4,6 +4,7 @@ import {
   getLastCleanings,
   listFirearmEvents,
 } from "../../database/tables/maintenance-events";
+import { listOwnedPhotos, markPhotosDeleted } from "../../database/tables/photos";
 import { getCurrency } from "../../database/tables/preferences";
 import { countSessionsByLine } from "../../database/tables/session-lines";
 import { listSessionsByLine } from "../../database/tables/sessions";
@@ -13,6 +14,7 @@ import {
   type ReminderState,
   type ReminderStatus,
 } from "../../domain/reminder-status";
+import type { PhotoFields } from "../../types/records";
 import type {
   FirearmWithRounds,
   LastCleaning,
@@ -21,6 +23,7 @@ import type {
 } from "../../types/views";
 import { groupBy } from "../../utils/collections";
 import type { FirearmInput } from "../../validation/firearm-form";
+import { deleteUnusedPhotoFiles, writePhotos } from "../photos/photo-files";
 import { listReminderStatuses } from "../reminders/reminder-statuses";
 import type { ServiceContext } from "../service-context";
 
@@ -37,6 +40,7 @@ export type FirearmDetail = {
   firearm: FirearmWithRounds;
   lastCleaning: LastCleaning | null;
   reminders: ReminderStatus[];
+  photos: PhotoFields[];
   currency: string;
   eventCount: number;
   events: MaintenanceEventWithRounds[];
@@ -44,7 +48,13 @@ export type FirearmDetail = {
   sessions: SessionWithLines[];
 };
 
-export const createFirearmService = ({ database, clock }: ServiceContext) => ({
+export type FirearmFormData = {
+  firearm: FirearmWithRounds | null;
+  photos: PhotoFields[];
+  currency: string;
+};
+
+export const createFirearmService = ({ database, clock, files, limits }: ServiceContext) => ({
   loadFirearmList: (): Promise<FirearmListItem[]> =>
     database.read(async (sql) => {
       const firearms = sortFirearms(await listFirearms(sql));
@@ -61,8 +71,12 @@ export const createFirearmService = ({ database, clock }: ServiceContext) => ({
       }));
     }),
 
-  loadFirearm: (id: string): Promise<FirearmWithRounds | null> =>
-    database.read((sql) => findFirearm(sql, id)),
+  loadFirearmForm: (id: string): Promise<FirearmFormData> =>
+    database.read(async (sql) => ({
+      firearm: await findFirearm(sql, id),
+      photos: await listOwnedPhotos(sql, id),
+      currency: await getCurrency(sql),
+    })),
 
   loadFirearmDetail: (id: string, historyLimit: number): Promise<FirearmDetail | null> =>
     database.read(async (sql) => {
@@ -74,6 +88,7 @@ export const createFirearmService = ({ database, clock }: ServiceContext) => ({
         firearm,
         lastCleaning: (await getLastCleanings(sql, [id])).get(id) ?? null,
         reminders: await listReminderStatuses(sql, clock.now(), [id]),
+        photos: await listOwnedPhotos(sql, id),
         currency: await getCurrency(sql),
         eventCount: await countFirearmEvents(sql, id),
         events: await listFirearmEvents(sql, id, historyLimit),
@@ -82,9 +97,21 @@ export const createFirearmService = ({ database, clock }: ServiceContext) => ({
       };
     }),
 
-  saveFirearm: (id: string, input: FirearmInput): Promise<void> =>
-    database.write((sql) => writeFirearm(sql, { id, now: clock.now() }, input)),
+  saveFirearm: async (id: string, { photos, ...fields }: FirearmInput): Promise<void> => {
+    const removedPaths = await limits.writeWithinLimits(async (sql) => {
+      const write = { id, now: clock.now() };
+      await writeFirearm(sql, write, fields);
+      return writePhotos(sql, "firearmId", write, photos);
+    });
+    await deleteUnusedPhotoFiles({ database, files }, removedPaths);
+  },
 
-  deleteFirearm: (id: string): Promise<void> =>
-    database.write((sql) => markFirearmDeleted(sql, { id, now: clock.now() })),
+  deleteFirearm: async (id: string): Promise<void> => {
+    const removedPaths = await database.write(async (sql) => {
+      const now = clock.now();
+      await markFirearmDeleted(sql, { id, now });
+      return markPhotosDeleted(sql, id, now);
+    });
+    await deleteUnusedPhotoFiles({ database, files }, removedPaths);
+  },
 });

@@ -9,7 +9,7 @@ import type { FirearmInput } from "../../validation/firearm-form";
 export const writeFirearm = async (
   sql: SqlExecutor,
   write: RecordWrite,
-  input: FirearmInput,
+  input: Omit<FirearmInput, "photos">,
 ): Promise<void> => {
   const saved = await findFirearm(sql, write.id);
   assertNotInFuture(

@@ -17,7 +17,7 @@ export type MaintenanceFormData = {
   currency: string;
 };
 
-export const createMaintenanceService = ({ database, clock }: ServiceContext) => ({
+export const createMaintenanceService = ({ database, clock, limits }: ServiceContext) => ({
   loadMaintenanceForm: (id: string): Promise<MaintenanceFormData> =>
     database.read(async (sql) => ({
       event: await findEvent(sql, id),
@@ -27,7 +27,7 @@ export const createMaintenanceService = ({ database, clock }: ServiceContext) =>
     })),
 
   saveEvent: (id: string, { time, ...fields }: MaintenanceInput): Promise<void> =>
-    database.write(async (sql) => {
+    limits.writeWithinLimits(async (sql) => {
       const now = clock.now();
       const performedAt = resolvePerformedAt(
         { date: fields.date, time },

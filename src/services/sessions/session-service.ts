@@ -1,16 +1,19 @@
 import { getLatestRecountTimes } from "../../database/tables/ammo-adjustments";
 import { listAmmoLots } from "../../database/tables/ammo-lots";
 import { listFirearms } from "../../database/tables/firearms";
+import { listOwnedPhotos, markPhotosDeleted } from "../../database/tables/photos";
 import { getLastUsedLotIds, sumRoundsByMonth } from "../../database/tables/session-lines";
 import { findSession, listRecentLocations, listSessions } from "../../database/tables/sessions";
 import { getMonthRange, listRecentMonths } from "../../domain/date-rules";
 import { sortFirearms } from "../../domain/firearm";
 import { isDue, type ReminderStatus } from "../../domain/reminder-status";
 import type { LineOptions } from "../../domain/session-lines";
+import type { PhotoFields } from "../../types/records";
 import type { MonthlyRounds, SessionWithLines } from "../../types/views";
 import { groupBy } from "../../utils/collections";
 import type { SessionInput } from "../../validation/session-form";
 import type { NotificationService } from "../notifications/notification-service";
+import { deleteUnusedPhotoFiles, writePhotos } from "../photos/photo-files";
 import { listReminderStatuses } from "../reminders/reminder-statuses";
 import type { ServiceContext } from "../service-context";
 
@@ -23,13 +26,16 @@ export type SessionMonth = MonthlyRounds & { sessions: SessionWithLines[] };
 
 export type SessionList = { chart: MonthlyRounds[]; months: SessionMonth[] };
 
+export type SessionDetail = SessionWithLines & { photos: PhotoFields[] };
+
 export type SessionFormData = LineOptions & {
+  photos: PhotoFields[];
   session: SessionWithLines | null;
   recentLocations: string[];
 };
 
 export const createSessionService = (
-  { database, clock, crypto }: ServiceContext,
+  { database, clock, crypto, files, limits }: ServiceContext,
   notifications: NotificationService,
 ) => ({
   loadSessionList: (limit: number): Promise<SessionList> =>
@@ -46,12 +52,16 @@ export const createSessionService = (
       };
     }),
 
-  loadSession: (id: string): Promise<SessionWithLines | null> =>
-    database.read((sql) => findSession(sql, id)),
+  loadSession: (id: string): Promise<SessionDetail | null> =>
+    database.read(async (sql) => {
+      const session = await findSession(sql, id);
+      return session && { ...session, photos: await listOwnedPhotos(sql, id) };
+    }),
 
   loadSessionForm: (id: string): Promise<SessionFormData> =>
     database.read(async (sql) => ({
       session: await findSession(sql, id),
+      photos: await listOwnedPhotos(sql, id),
       firearms: sortFirearms(await listFirearms(sql)),
       lots: await listAmmoLots(sql),
       lastUsedLotIds: await getLastUsedLotIds(sql),
@@ -60,20 +70,33 @@ export const createSessionService = (
     })),
 
   /** Resolves with the reminders that this save pushed into due. */
-  saveSession: async (id: string, input: SessionInput): Promise<ReminderStatus[]> => {
-    const newlyDue = await database.write(async (sql) => {
+  saveSession: async (
+    id: string,
+    { photos, ...input }: SessionInput,
+  ): Promise<ReminderStatus[]> => {
+    const { newlyDue, removedPaths } = await limits.writeWithinLimits(async (sql) => {
       const now = clock.now();
       const firearmIds = input.lines.map((line) => line.firearmId);
       const listDue = async () => (await listReminderStatuses(sql, now, firearmIds)).filter(isDue);
 
       const alreadyDueIds = (await listDue()).map(({ reminder }) => reminder.id);
       await writeSession(sql, { id, now }, input, crypto);
-      return (await listDue()).filter(({ reminder }) => !alreadyDueIds.includes(reminder.id));
+      return {
+        newlyDue: (await listDue()).filter(({ reminder }) => !alreadyDueIds.includes(reminder.id)),
+        removedPaths: await writePhotos(sql, "sessionId", { id, now }, photos),
+      };
     });
+    await deleteUnusedPhotoFiles({ database, files }, removedPaths);
     void notifications.notifyNow(newlyDue);
     return newlyDue;
   },
 
-  deleteSession: (id: string): Promise<void> =>
-    database.write((sql) => writeSessionDeletion(sql, { id, now: clock.now() }, crypto)),
+  deleteSession: async (id: string): Promise<void> => {
+    const removedPaths = await database.write(async (sql) => {
+      const now = clock.now();
+      await writeSessionDeletion(sql, { id, now }, crypto);
+      return markPhotosDeleted(sql, id, now);
+    });
+    await deleteUnusedPhotoFiles({ database, files }, removedPaths);
+  },
 });

@@ -27,7 +27,7 @@ const writeAdjustments = async (
 export const writeSession = async (
   sql: SqlExecutor,
   write: RecordWrite,
-  { lines, ...fields }: SessionInput,
+  { lines, ...fields }: Omit<SessionInput, "photos">,
   crypto: CryptoAdapter,
 ): Promise<void> => {
   assertSessionStartAllowed(fields.startedAt, write.now);

@@ -13,7 +13,10 @@ export const createAppDriver = (page) => {
       .filter({ visible: true })
       .first();
   const waitForLaunch = () =>
-    page.getByRole("heading").first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+    Promise.race([
+      page.getByRole("heading").first().waitFor({ timeout: LAUNCH_TIMEOUT_MS }),
+      page.waitForEvent("pageerror", { timeout: 0 }).then((error) => Promise.reject(error)),
+    ]);
 
   return {
     page,
@@ -35,6 +38,12 @@ export const createAppDriver = (page) => {
       expect(page.getByLabel(label, { exact: true }).filter({ visible: true })).toBeVisible(),
     scrollTo: (text) =>
       getText(text).evaluate((element) => element.scrollIntoView({ block: "center" })),
+    /** The preview derives its app state from the page's visibility. */
+    setVisibility: (state) =>
+      page.evaluate((value) => {
+        Object.defineProperty(document, "visibilityState", { value, configurable: true });
+        document.dispatchEvent(new Event("visibilitychange"));
+      }, state),
     /** Calls a method of one of the development entry's stand-ins. */
     callStandIn: (name, method, ...args) =>
       page.evaluate((call) => globalThis.standIns[call.name][call.method](...call.args), {

@@ -2,3 +2,8 @@ declare module "*.wasm" {
   const assetId: number;
   export = assetId;
 }
+
+declare module "*.jpg" {
+  const assetId: number;
+  export = assetId;
+}

@@ -1,0 +1,11 @@
+import * as SecureStore from "expo-secure-store";
+
+import type { SecureStoreAdapter } from "../types/adapters";
+
+const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+export const expoSecureStore: SecureStoreAdapter = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  deleteItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};
