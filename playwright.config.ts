@@ -2,7 +2,7 @@ import { defineConfig } from "@playwright/test";
 
 import { findChromium } from "./test/browser/support/find-chromium";
 
-const PREVIEW_URL = "http://localhost:8081";
+const PREVIEW_URL = `http://localhost:${process.env.RCT_METRO_PORT ?? 8081}`;
 
 export default defineConfig({
   timeout: 180_000,

@@ -6,6 +6,8 @@ export const writeDemoFirearms = async (services: Services) => ({
   pistol: await saveFirearm(services, {
     make: "Glock",
     model: "19 Gen 5",
+    purchasePrice: 53_900,
+    currentValue: 48_000,
     serial: "DEMO0482",
     acquiredOn: "2023-04-15",
     startingRounds: 1_200,
@@ -14,6 +16,8 @@ export const writeDemoFirearms = async (services: Services) => ({
   rifle: await saveFirearm(services, {
     make: "Daniel Defense",
     model: "DDM4 V7",
+    purchasePrice: 187_000,
+    currentValue: 170_000,
     nickname: "Match rifle",
     type: "rifle",
     caliber: "5.56 NATO",
@@ -24,6 +28,8 @@ export const writeDemoFirearms = async (services: Services) => ({
   shotgun: await saveFirearm(services, {
     make: "Mossberg",
     model: "500",
+    purchasePrice: 42_900,
+    currentValue: 40_000,
     type: "shotgun",
     caliber: "12 Gauge",
     acquiredOn: "2021-09-20",
@@ -31,6 +37,7 @@ export const writeDemoFirearms = async (services: Services) => ({
   revolver: await saveFirearm(services, {
     make: "Ruger",
     model: "GP100",
+    currentValue: 72_500,
     type: "revolver",
     caliber: ".357 Magnum",
     additionalCalibers: [".38 Special"],
@@ -45,6 +52,7 @@ export const writeDemoLots = async (services: Services) => {
     depletedPistol: await saveAmmoLot(services, {
       brand: "Winchester",
       load: "USA FMJ",
+      totalCost: 47_998,
       grain: 115,
       quantity: 2_000,
       receivedOn: getDate(360),
@@ -52,6 +60,8 @@ export const writeDemoLots = async (services: Services) => {
     pistol: await saveAmmoLot(services, {
       brand: "Federal",
       load: "American Eagle",
+      totalCost: 55_998,
+      lowStockThreshold: 200,
       grain: 124,
       quantity: 2_000,
       receivedOn: getDate(200),
@@ -60,6 +70,7 @@ export const writeDemoLots = async (services: Services) => {
     reservePistol: await saveAmmoLot(services, {
       brand: "CCI",
       load: "Blazer Brass",
+      totalCost: 24_999,
       grain: 115,
       quantity: 1_000,
       receivedOn: getDate(38),
@@ -68,6 +79,7 @@ export const writeDemoLots = async (services: Services) => {
       caliber: "5.56 NATO",
       brand: "PMC",
       load: "X-TAC",
+      totalCost: 89_998,
       grain: 55,
       quantity: 2_000,
       receivedOn: getDate(355),
@@ -76,6 +88,8 @@ export const writeDemoLots = async (services: Services) => {
       caliber: "5.56 NATO",
       brand: "Hornady",
       load: "Frontier Match",
+      totalCost: 37_450,
+      lowStockThreshold: 100,
       grain: 75,
       quantity: 500,
       receivedOn: getDate(350),
@@ -84,6 +98,7 @@ export const writeDemoLots = async (services: Services) => {
       caliber: "12 Gauge",
       brand: "Winchester",
       load: "AA No. 8",
+      totalCost: 43_960,
       quantity: 1_000,
       receivedOn: getDate(352),
     }),
@@ -91,6 +106,7 @@ export const writeDemoLots = async (services: Services) => {
       caliber: ".38 Special",
       brand: "Magtech",
       load: "LRN",
+      totalCost: 19_990,
       grain: 158,
       quantity: 500,
       receivedOn: getDate(358),

@@ -30,6 +30,8 @@ export const saveFirearm = async (
     serial: null,
     acquiredOn: null,
     startingRounds: 0,
+    purchasePrice: null,
+    currentValue: null,
     additionalCalibers: [],
     photos: [],
     notes: "",
@@ -50,6 +52,8 @@ export const saveAmmoLot = async (
     receivedOn: getToday(services),
     load: null,
     grain: null,
+    totalCost: null,
+    lowStockThreshold: null,
     notes: "",
     ...fields,
   };
@@ -62,7 +66,12 @@ export const saveReceipt = async (
   lotId: string,
   { id = createId(services), ...fields }: Partial<Saved<ReceiptInput>>,
 ): Promise<Saved<ReceiptInput>> => {
-  const input: ReceiptInput = { quantity: 100, receivedOn: getToday(services), ...fields };
+  const input: ReceiptInput = {
+    quantity: 100,
+    totalCost: null,
+    receivedOn: getToday(services),
+    ...fields,
+  };
   await services.stock.saveReceipt({ lotId, adjustmentId: id }, input);
   return { ...input, id };
 };

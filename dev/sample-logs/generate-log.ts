@@ -59,6 +59,11 @@ const generateFirearm = (random: Random, createdAt: Timestamp): Firearm => {
     serial: `DEMO${random.pickInteger(10_000, 99_999)}`,
     acquiredOn: toDateString(createdAt),
     startingRounds: random.pickInteger(0, 10) * 100,
+    purchasePrice: random.pickInteger(300, 2_000) * 100,
+    currentValue: random.pickItem([null, 45_000, 80_000, 150_000]),
+    disposition: null,
+    dispositionOn: null,
+    dispositionNote: "",
     notes: "",
   };
 };
@@ -71,10 +76,16 @@ const generateLot = (random: Random, { caliber, createdAt }: Firearm): AmmoLot =
   grain: random.pickInteger(40, 230),
   receivedOn: toDateString(createdAt),
   notes: "",
+  lowStockThreshold: random.pickItem([null, null, null, 100]),
   firstReceiptId: random.createUuid(),
 });
 
-const EMPTY_ADJUSTMENT = { sessionId: null, receivedOn: null, countedQuantity: null };
+const EMPTY_ADJUSTMENT = {
+  sessionId: null,
+  receivedOn: null,
+  totalCost: null,
+  countedQuantity: null,
+};
 
 const generateReceipt = (random: Random, lot: AmmoLot, quantity: number): AmmoAdjustment => ({
   ...createMetadata(random, lot.createdAt),
@@ -82,6 +93,7 @@ const generateReceipt = (random: Random, lot: AmmoLot, quantity: number): AmmoAd
   id: lot.firstReceiptId,
   lotId: lot.id,
   delta: quantity,
+  totalCost: random.pickInteger(0, 9) === 0 ? null : quantity * random.pickInteger(8, 90) - 1,
   reason: "received",
   at: lot.createdAt,
   receivedOn: lot.receivedOn,

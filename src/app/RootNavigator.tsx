@@ -5,6 +5,7 @@ import { dismissOverlay } from "../hooks/overlay-store";
 import { AmmoDetailScreen } from "../screens/ammo-detail/AmmoDetailScreen";
 import { AmmoFormScreen } from "../screens/ammo-form/AmmoFormScreen";
 import { CameraScreen } from "../screens/camera/CameraScreen";
+import { DispositionFormScreen } from "../screens/disposition-form/DispositionFormScreen";
 import { DueListScreen } from "../screens/due-list/DueListScreen";
 import { FirearmDetailScreen } from "../screens/firearm-detail/FirearmDetailScreen";
 import { FirearmFormScreen } from "../screens/firearm-form/FirearmFormScreen";
@@ -59,6 +60,7 @@ export const RootNavigator = () => (
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+      <Stack.Screen name="DispositionForm" component={DispositionFormScreen} />
     </Stack.Navigator>
   </NavigationContainer>
 );

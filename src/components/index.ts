@@ -16,6 +16,7 @@ export { type Fact, FactList } from "./fact-list/FactList";
 export { FieldFrame } from "./form/FieldFrame";
 export { FormScreen } from "./form/FormScreen";
 export { useFieldReveal } from "./form/FormScrollView";
+export { QuantityField } from "./form/QuantityField";
 export { CaliberField, DateField, RadioField, ToggleField } from "./form/select-fields";
 export { SelectField, useSelectController } from "./form/SelectField";
 export {

@@ -1,5 +1,6 @@
-import type { Firearm, FirearmType } from "../types/records";
+import type { Disposition, Firearm, FirearmType } from "../types/records";
 import { compareNames } from "../utils/compare-names";
+import { formatDate } from "../utils/format-date";
 import { matchesQuery } from "../utils/search-text";
 
 import { isSameCaliber } from "./caliber";
@@ -14,6 +15,18 @@ export const FIREARM_TYPE_LABELS: Record<FirearmType, string> = {
   shotgun: "Shotgun",
   other: "Other",
 };
+
+export const DISPOSITION_LABELS: Record<Disposition, string> = {
+  sold: "Sold",
+  lost: "Lost",
+  stolen: "Stolen",
+};
+
+export const isOwned = (firearm: Pick<Firearm, "disposition">): boolean =>
+  firearm.disposition === null;
+
+export const formatDisposition = ({ disposition, dispositionOn }: Firearm): string | null =>
+  disposition && dispositionOn && `${DISPOSITION_LABELS[disposition]} ${formatDate(dispositionOn)}`;
 
 export type FirearmNameFields = Pick<Firearm, "nickname" | "make" | "model">;
 

@@ -1,4 +1,5 @@
 import type { SessionLine } from "../types/records";
+import type { AmmoLotWithStock } from "../types/views";
 import { formatRounds } from "../utils/format-number";
 
 type LotUsage = Pick<SessionLine, "lotId" | "rounds">;
@@ -27,3 +28,6 @@ export const exceedsStock = (balance: number, delta: number): boolean =>
 
 export const formatShortage = (balance: number): string =>
   `Only ${formatRounds(getQuantityOnHand(balance))} on hand in this lot`;
+
+export const isLowOnStock = ({ quantityOnHand, lowStockThreshold }: AmmoLotWithStock): boolean =>
+  lowStockThreshold !== null && quantityOnHand < lowStockThreshold;

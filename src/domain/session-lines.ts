@@ -4,7 +4,7 @@ import { getOnlyItem } from "../utils/collections";
 import { parseWholeNumber } from "../utils/parse-number";
 import { type SessionLineValues, UNSELECTED } from "../validation/session-form";
 
-import { acceptsCaliber } from "./firearm";
+import { acceptsCaliber, isOwned } from "./firearm";
 import { exceedsStock, getQuantityOnHand, getStockDeltas } from "./inventory";
 import { sumRounds } from "./session";
 
@@ -49,7 +49,7 @@ export const getDefaultLotId = (
 };
 
 export const createLineDraft = (options: LineOptions, requestedFirearmId?: string): LineDraft => {
-  const firearmId = requestedFirearmId ?? getOnlyItem(options.firearms)?.id;
+  const firearmId = requestedFirearmId ?? getOnlyItem(options.firearms.filter(isOwned))?.id;
   return firearmId
     ? { firearmId, lotId: getDefaultLotId(options, firearmId), rounds: "" }
     : { firearmId: UNSELECTED, lotId: UNSELECTED, rounds: "" };
@@ -58,7 +58,9 @@ export const createLineDraft = (options: LineOptions, requestedFirearmId?: strin
 /** Leaves out firearms that are gone, and replaces lots that are gone or empty. */
 export const repeatLines = (options: LineOptions, lines: SessionLine[]): LineDraft[] =>
   lines
-    .filter((line) => options.firearms.some(({ id }) => id === line.firearmId))
+    .filter((line) =>
+      options.firearms.some((firearm) => firearm.id === line.firearmId && isOwned(firearm)),
+    )
     .map(({ firearmId, lotId, rounds }) => ({
       firearmId,
       lotId: lotId === null ? null : getDefaultLotId(options, firearmId, lotId),

@@ -17,6 +17,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   FirearmDetail: { firearmId: string };
   FirearmForm: { firearmId?: string; newRecordId?: string };
+  DispositionForm: { firearmId: string };
   AmmoDetail: { lotId: string };
   AmmoForm: { lotId?: string; newRecordId?: string; caliber?: string };
   ReceiptForm: { lotId: string; adjustmentId?: string };

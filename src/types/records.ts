@@ -30,8 +30,21 @@ export type FirearmFields = {
   acquiredOn: DateString | null;
   startingRounds: number;
   notes: string;
+  purchasePrice: Money | null;
+  currentValue: Money | null;
 };
-export type Firearm = RecordMetadata & FirearmFields;
+
+export const DISPOSITIONS = ["sold", "lost", "stolen"] as const;
+export type Disposition = (typeof DISPOSITIONS)[number];
+
+/** `disposition` is null while the owner has the firearm. */
+export type DispositionFields = {
+  disposition: Disposition | null;
+  dispositionOn: DateString | null;
+  dispositionNote: string;
+};
+
+export type Firearm = RecordMetadata & FirearmFields & DispositionFields;
 
 export type AmmoLotFields = {
   caliber: string;
@@ -40,6 +53,7 @@ export type AmmoLotFields = {
   grain: number | null;
   receivedOn: DateString;
   notes: string;
+  lowStockThreshold: number | null;
   /** The receipt that the lot's own form edits. It does not exist while its quantity is 0. */
   firstReceiptId: string;
 };
@@ -56,6 +70,8 @@ export type AmmoAdjustmentFields = {
   sessionId: string | null;
   /** Set for `received`. */
   receivedOn: DateString | null;
+  /** The price of a whole receipt, when it was recorded. */
+  totalCost: Money | null;
   /** Set for `manual`. */
   countedQuantity: number | null;
 };

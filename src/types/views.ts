@@ -18,6 +18,8 @@ export type AmmoLotWithStock = AmmoLot & {
   balance: number;
   quantityOnHand: number;
   quantityReceived: number;
+  /** In hundredths, not rounded, over the receipts that have a price. */
+  costPerRound: number | null;
 };
 
 export type AdjustmentLogEntry = AmmoAdjustment & {

@@ -1,9 +1,10 @@
 import { z } from "zod";
 
-import { FIREARM_TYPES } from "../types/records";
+import { DISPOSITIONS, FIREARM_TYPES } from "../types/records";
 
 import {
   caliberSchema,
+  createMoneySchema,
   createOptionalCountSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -32,8 +33,18 @@ export const firearmFormSchema = z.object({
       `A caliber can be up to ${LIMITS.nameLength} characters`,
     ),
   notes: notesSchema,
+  purchasePrice: createMoneySchema("Purchase price"),
+  currentValue: createMoneySchema("Current value"),
   photos: photosSchema,
 });
 
 export type FirearmFormValues = z.input<typeof firearmFormSchema>;
 export type FirearmInput = z.output<typeof firearmFormSchema>;
+
+export const dispositionFormSchema = z.object({
+  disposition: z.enum(DISPOSITIONS),
+  dispositionOn: dateSchema,
+  dispositionNote: notesSchema,
+});
+
+export type DispositionInput = z.output<typeof dispositionFormSchema>;

@@ -5,7 +5,7 @@ import { AppText } from "../app-text/AppText";
 import { ButtonRow } from "../button/ButtonRow";
 import { Panel } from "../panel/Panel";
 
-type Props = { title: string; message: string; actions: ReactNode; children?: ReactNode };
+type Props = { title: string; message?: string; actions: ReactNode; children?: ReactNode };
 
 export const Dialog = ({ title, message, actions, children }: Props) => (
   <View role="alertdialog" aria-modal aria-label={title} className="mx-4 my-auto shrink pb-6">
@@ -18,7 +18,7 @@ export const Dialog = ({ title, message, actions, children }: Props) => (
         <AppText role="heading" variant="heading">
           {title}
         </AppText>
-        <AppText color="muted">{message}</AppText>
+        {message !== undefined && <AppText color="muted">{message}</AppText>}
         {children}
       </ScrollView>
       <ButtonRow>{actions}</ButtonRow>

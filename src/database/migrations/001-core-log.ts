@@ -12,6 +12,11 @@ export const CORE_LOG_MIGRATION = `
     acquiredOn TEXT,
     startingRounds INTEGER NOT NULL CHECK (startingRounds >= 0),
     notes TEXT NOT NULL,
+    purchasePrice INTEGER,
+    currentValue INTEGER,
+    disposition TEXT,
+    dispositionOn TEXT,
+    dispositionNote TEXT NOT NULL DEFAULT '',
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
     deletedAt INTEGER
@@ -25,6 +30,7 @@ export const CORE_LOG_MIGRATION = `
     grain INTEGER,
     receivedOn TEXT NOT NULL,
     notes TEXT NOT NULL,
+    lowStockThreshold INTEGER,
     firstReceiptId TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
@@ -39,12 +45,14 @@ export const CORE_LOG_MIGRATION = `
     at INTEGER NOT NULL,
     sessionId TEXT,
     receivedOn TEXT,
+    totalCost INTEGER,
     countedQuantity INTEGER,
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
     deletedAt INTEGER
   ) STRICT;
-  CREATE INDEX ammoAdjustmentsByLot ON ammoAdjustments (lotId, deletedAt, reason, at, delta);
+  CREATE INDEX ammoAdjustmentsByLot
+    ON ammoAdjustments (lotId, deletedAt, reason, at, delta, totalCost);
   CREATE INDEX ammoAdjustmentsBySession ON ammoAdjustments (sessionId);
 
   CREATE TABLE sessions (

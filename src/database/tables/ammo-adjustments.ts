@@ -1,8 +1,8 @@
 import type { SqlExecutor } from "../../types/adapters";
-import type { AmmoAdjustment, AmmoAdjustmentFields, Timestamp } from "../../types/records";
+import type { AmmoAdjustment, AmmoAdjustmentFields, Money, Timestamp } from "../../types/records";
 import type { AdjustmentLogEntry } from "../../types/views";
 import { markRecordDeleted, type RecordWrite, upsertRecord } from "../record-writes";
-import { selectNumber, selectRow } from "../statements";
+import { selectColumn, selectNumber, selectRow } from "../statements";
 
 type RequiredFields = Pick<AmmoAdjustmentFields, "lotId" | "delta" | "reason" | "at">;
 
@@ -13,6 +13,14 @@ export const countAdjustments = (sql: SqlExecutor, lotId: string): Promise<numbe
   selectNumber(
     sql,
     "SELECT count(*) FROM ammoAdjustments WHERE lotId = $lotId AND deletedAt IS NULL",
+    { $lotId: lotId },
+  );
+
+export const listReceiptCosts = (sql: SqlExecutor, lotId: string): Promise<(Money | null)[]> =>
+  selectColumn(
+    sql,
+    `SELECT totalCost FROM ammoAdjustments
+     WHERE lotId = $lotId AND deletedAt IS NULL AND reason = 'received'`,
     { $lotId: lotId },
   );
 

@@ -5,13 +5,16 @@ import { markRecordDeleted, type RecordWrite, updateRecord, upsertRecord } from 
 import { selectColumn, selectNumber, selectRow } from "../statements";
 
 const LOT_ADJUSTMENTS = "FROM ammoAdjustments WHERE lotId = ammoLots.id AND deletedAt IS NULL";
+const LOT_RECEIPTS = `${LOT_ADJUSTMENTS} AND reason = 'received'`;
 
 // MATERIALIZED keeps SQLite from evaluating the balance subquery once for each use.
 const buildLotQuery = (condition: string): string => `
   WITH lots AS MATERIALIZED (
     SELECT ammoLots.*,
       (SELECT total(delta) ${LOT_ADJUSTMENTS}) AS balance,
-      (SELECT total(delta) ${LOT_ADJUSTMENTS} AND reason = 'received') AS quantityReceived
+      (SELECT total(delta) ${LOT_RECEIPTS}) AS quantityReceived,
+      (SELECT total(totalCost) / sum(delta) ${LOT_RECEIPTS} AND totalCost IS NOT NULL)
+        AS costPerRound
     FROM ammoLots
     WHERE ${condition}
   )
@@ -19,6 +22,15 @@ const buildLotQuery = (condition: string): string => `
 
 export const listAmmoLots = (sql: SqlExecutor): Promise<AmmoLotWithStock[]> =>
   sql.selectRows(buildLotQuery("deletedAt IS NULL"));
+
+export const listLotsWithThreshold = (sql: SqlExecutor): Promise<AmmoLotWithStock[]> =>
+  sql.selectRows(buildLotQuery("deletedAt IS NULL AND lowStockThreshold IS NOT NULL"));
+
+/** Includes deleted lots, so that deleting a lot does not change what a session cost. */
+export const listSessionLots = (sql: SqlExecutor, sessionId: string): Promise<AmmoLotWithStock[]> =>
+  sql.selectRows(buildLotQuery("id IN (SELECT lotId FROM sessionLines WHERE sessionId = $id)"), {
+    $id: sessionId,
+  });
 
 export const findAmmoLot = (sql: SqlExecutor, id: string): Promise<AmmoLotWithStock | null> =>
   selectRow(sql, buildLotQuery("deletedAt IS NULL AND id = $id"), { $id: id });

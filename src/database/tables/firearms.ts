@@ -1,10 +1,12 @@
 import type { SqlExecutor } from "../../types/adapters";
-import type { FirearmFields } from "../../types/records";
+import type { DispositionFields, FirearmFields } from "../../types/records";
 import type { FirearmWithRounds } from "../../types/views";
-import { markRecordDeleted, type RecordWrite, upsertRecord } from "../record-writes";
+import { markRecordDeleted, type RecordWrite, updateRecord, upsertRecord } from "../record-writes";
 import { selectColumn, selectNumber, selectRow } from "../statements";
 
 type FirearmRow = Omit<FirearmWithRounds, "additionalCalibers"> & { additionalCalibers: string };
+
+const IS_OWNED = "deletedAt IS NULL AND disposition IS NULL";
 
 const SELECT_FIREARMS = `
   SELECT firearms.*,
@@ -32,12 +34,15 @@ export const findFirearm = async (
 export const countFirearms = (sql: SqlExecutor): Promise<number> =>
   selectNumber(sql, "SELECT count(*) FROM firearms WHERE deletedAt IS NULL");
 
+export const countOwnedFirearms = (sql: SqlExecutor): Promise<number> =>
+  selectNumber(sql, `SELECT count(*) FROM firearms WHERE ${IS_OWNED}`);
+
 export const listFirearmCalibers = (sql: SqlExecutor): Promise<string[]> =>
   selectColumn(
     sql,
-    `SELECT caliber FROM firearms WHERE deletedAt IS NULL
+    `SELECT caliber FROM firearms WHERE ${IS_OWNED}
      UNION
-     SELECT value FROM firearms, json_each(additionalCalibers) WHERE deletedAt IS NULL`,
+     SELECT value FROM firearms, json_each(additionalCalibers) WHERE ${IS_OWNED}`,
   );
 
 export const upsertFirearm = (
@@ -50,5 +55,11 @@ export const upsertFirearm = (
     additionalCalibers: JSON.stringify(fields.additionalCalibers),
   });
 
+export const updateDisposition = (
+  sql: SqlExecutor,
+  write: RecordWrite,
+  fields: Omit<DispositionFields, "dispositionNote">,
+): Promise<void> => updateRecord(sql, "firearms", write, fields);
+
 export const markFirearmDeleted = (sql: SqlExecutor, write: RecordWrite): Promise<void> =>
-  markRecordDeleted(sql, "firearms", write, { serial: null, notes: "" });
+  markRecordDeleted(sql, "firearms", write, { serial: null, notes: "", dispositionNote: "" });

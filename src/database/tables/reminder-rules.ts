@@ -26,7 +26,7 @@ const SELECT_REMINDERS = `
       AND instr(skippedReminderIds, rules.id) = 0
     ORDER BY performedAt DESC LIMIT 1
   )
-  WHERE rules.deletedAt IS NULL`;
+  WHERE rules.deletedAt IS NULL AND firearms.disposition IS NULL`;
 
 export const toReminderColumns = (fields: ReminderRuleFields): Columns => ({
   ...fields,

@@ -1,7 +1,7 @@
 import { getLotName, type LotNameFields } from "../../domain/ammo-lot";
 import { type FirearmNameFields, getFirearmName } from "../../domain/firearm";
 import type { SqlExecutor } from "../../types/adapters";
-import type { FirearmType, SessionLine } from "../../types/records";
+import type { FirearmType, SessionLine, Timestamp } from "../../types/records";
 import type { MonthlyRounds, NamedSessionLine, TimeRange } from "../../types/views";
 import { selectNumber } from "../statements";
 
@@ -46,8 +46,16 @@ export const countSessionsByLine = (
     $id: id,
   });
 
-export const sumLotRounds = (sql: SqlExecutor, lotId: string): Promise<number> =>
-  selectNumber(sql, "SELECT sum(rounds) FROM sessionLines WHERE lotId = $lotId", { $lotId: lotId });
+export const sumLotRounds = (
+  sql: SqlExecutor,
+  lotId: string,
+  since: Timestamp = Number.MIN_SAFE_INTEGER,
+): Promise<number> =>
+  selectNumber(
+    sql,
+    "SELECT sum(rounds) FROM sessionLines WHERE lotId = $lotId AND sessionStartedAt >= $since",
+    { $lotId: lotId, $since: since },
+  );
 
 export const sumRoundsByMonth = (sql: SqlExecutor, months: TimeRange[]): Promise<MonthlyRounds[]> =>
   sql.selectRows(

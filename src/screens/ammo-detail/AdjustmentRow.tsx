@@ -5,6 +5,7 @@ import type { AdjustmentLogEntry } from "../../types/views";
 import type { DateValue } from "../../utils/format-date";
 import { formatCount, formatSignedCount, pluralize } from "../../utils/format-number";
 import { joinDetails } from "../../utils/format-text";
+import { formatMoney } from "../../utils/money";
 
 export const getAdjustmentDate = (entry: AdjustmentLogEntry): DateValue =>
   entry.receivedOn ?? entry.at;
@@ -22,9 +23,9 @@ const getTitle = ({ reason, at, sessionDeletedAt }: AdjustmentLogEntry): string 
   }
 };
 
-type Props = { entry: AdjustmentLogEntry };
+type Props = { entry: AdjustmentLogEntry; currency: string };
 
-export const AdjustmentRow = ({ entry }: Props) => {
+export const AdjustmentRow = ({ entry, currency }: Props) => {
   const navigation = useNavigation();
   const { id: adjustmentId, lotId, sessionId, countedQuantity, delta } = entry;
 
@@ -44,6 +45,7 @@ export const AdjustmentRow = ({ entry }: Props) => {
       title={getTitle(entry)}
       subtitle={joinDetails(
         entry.sessionLocation,
+        entry.totalCost !== null && formatMoney(entry.totalCost, currency),
         countedQuantity !== null && `Counted ${formatCount(countedQuantity)}`,
       )}
       value={formatSignedCount(delta)}

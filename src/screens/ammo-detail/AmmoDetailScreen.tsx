@@ -52,7 +52,7 @@ export const AmmoDetailScreen = ({ navigation, route }: StackProps<"AmmoDetail">
       items: detail.adjustments.map((entry) => ({
         id: entry.id,
         date: getAdjustmentDate(entry),
-        row: <AdjustmentRow entry={entry} />,
+        row: <AdjustmentRow entry={entry} currency={detail.currency} />,
       })),
       totalCount: detail.adjustmentCount,
       emptyMessage: "Nothing received yet. Use Receive more to add rounds.",
@@ -91,7 +91,7 @@ export const AmmoDetailScreen = ({ navigation, route }: StackProps<"AmmoDetail">
         }
         footer={
           <View>
-            <LotProperties lot={lot} />
+            <LotProperties detail={detail} />
             <DeleteButton
               label="Delete lot"
               question={`Delete ${getProductName(lot)}?`}

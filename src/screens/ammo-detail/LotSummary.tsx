@@ -8,25 +8,34 @@ import {
   Panel,
   Stat,
   StatRow,
+  StockBadge,
   StockMeter,
 } from "../../components";
 import { formatGrain, getProductName } from "../../domain/ammo-lot";
+import { formatDuration, PACE_DAY_COUNT } from "../../domain/stock-forecast";
 import type { AmmoDetail } from "../../services/ammo/ammo-service";
 import { formatCount, formatRounds, pluralize } from "../../utils/format-number";
 import { joinDetails } from "../../utils/format-text";
 
 type Props = { detail: AmmoDetail };
 
-export const LotSummary = ({ detail: { lot, roundsFired, sessionCount } }: Props) => (
+export const LotSummary = ({ detail: { lot, roundsFired, sessionCount, daysLeft } }: Props) => (
   <View className="gap-3.5">
     <Panel hasGrid className="gap-3">
-      <View>
-        <AppText role="heading" variant="heading">
-          {getProductName(lot)}
-        </AppText>
-        <AppText variant="meta" color="muted">
-          {joinDetails(lot.caliber, formatGrain(lot.grain), lot.quantityOnHand === 0 && "Depleted")}
-        </AppText>
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1">
+          <AppText role="heading" variant="heading">
+            {getProductName(lot)}
+          </AppText>
+          <AppText variant="meta" color="muted">
+            {joinDetails(
+              lot.caliber,
+              formatGrain(lot.grain),
+              lot.quantityOnHand === 0 && "Depleted",
+            )}
+          </AppText>
+        </View>
+        <StockBadge lot={lot} />
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Stat
@@ -38,6 +47,11 @@ export const LotSummary = ({ detail: { lot, roundsFired, sessionCount } }: Props
         <Artwork name="cartridge" width={150} height={44} />
       </View>
       <StockMeter lot={lot} />
+      {daysLeft !== null && (
+        <AppText variant="meta" color="muted">
+          Lasts about {formatDuration(daysLeft)} at the pace of your last {PACE_DAY_COUNT} days.
+        </AppText>
+      )}
     </Panel>
     {lot.balance < 0 && (
       <Notice

@@ -3,7 +3,9 @@ import {
   CountField,
   DateField,
   FormScreen,
+  MoneyField,
   NotesField,
+  QuantityField,
   SectionHeader,
   SuggestingField,
   TextField,
@@ -15,6 +17,7 @@ import type { AmmoFormData } from "../../services/ammo/ammo-service";
 import type { AmmoLotWithStock } from "../../types/views";
 import { getOnlyItem } from "../../utils/collections";
 import { toDateString } from "../../utils/dates";
+import { formatPlainAmount } from "../../utils/money";
 import { ammoLotFormSchema } from "../../validation/ammo-forms";
 
 type Props = {
@@ -37,6 +40,8 @@ export const AmmoForm = ({ title, lotId, data, caliber, onSaved }: Props) => {
     receivedOn: lot?.receivedOn ?? toDateString(now),
     load: lot?.load ?? "",
     grain: String(lot?.grain ?? ""),
+    totalCost: formatPlainAmount(firstReceipt?.totalCost),
+    lowStockThreshold: String(lot?.lowStockThreshold ?? ""),
     notes: lot?.notes ?? "",
   }));
 
@@ -60,12 +65,11 @@ export const AmmoForm = ({ title, lotId, data, caliber, onSaved }: Props) => {
         label="Brand"
         suggestions={recentBrands}
       />
-      <CountField
+      <QuantityField
         form={form}
         name="quantity"
         label={lot ? "Quantity first received" : "Quantity"}
-        unit="rounds"
-        isLarge
+
         hint={lot ? "To set what is on hand now, use Recount." : undefined}
       />
       <DateField form={form} name="receivedOn" label="Date received" />
@@ -78,7 +82,22 @@ export const AmmoForm = ({ title, lotId, data, caliber, onSaved }: Props) => {
         placeholder="Such as Blazer Brass FMJ"
         autoCapitalize="words"
       />
-      <CountField form={form} name="grain" label="Bullet weight" unit="grains" />
+      <CountField
+        form={form}
+        name="grain"
+        label="Bullet weight"
+        nextName="totalCost"
+        unit="grains"
+      />
+      <MoneyField
+        form={form}
+        name="totalCost"
+        nextName="lowStockThreshold"
+        label="Price paid"
+        unit={data.currency}
+        hint="For the whole quantity above."
+      />
+      <CountField form={form} name="lowStockThreshold" label="Warn below" unit="rounds" />
       <NotesField form={form} name="notes" />
     </FormScreen>
   );

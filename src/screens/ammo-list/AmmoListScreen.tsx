@@ -4,7 +4,6 @@ import {
   AppText,
   Button,
   PAGE_SCROLL_PROPS,
-  PromptPanel,
   QueryFallback,
   SectionHeader,
   TabScreen,
@@ -18,6 +17,7 @@ import type { AmmoLotWithStock } from "../../types/views";
 import { formatCount, formatQuantity, pluralize } from "../../utils/format-number";
 
 import { LotCard } from "./LotCard";
+import { StockSummary } from "./StockSummary";
 
 /** `group` is null for the depleted lots. */
 type Section = { key: string; group: CaliberGroup | null; data: AmmoLotWithStock[] };
@@ -60,18 +60,10 @@ export const AmmoListScreen = () => {
         <SectionList
           {...PAGE_SCROLL_PROPS}
           sections={toSections(list)}
-          renderItem={({ item }) => <LotCard lot={item} />}
+          renderItem={({ item, section }) => <LotCard lot={item} isCompact={!section.group} />}
           renderSectionHeader={({ section }) => <LotSectionHeader section={section} />}
           stickySectionHeadersEnabled={false}
-          ListHeaderComponent={
-            list.groups.length === 0 ? (
-              <PromptPanel
-                artwork="cartridge"
-                title="No ammunition on hand"
-                message="Add what you buy. Each session you log comes off your stock, so you know what is left."
-              />
-            ) : undefined
-          }
+          ListHeaderComponent={<StockSummary list={list} />}
         />
       ) : (
         <QueryFallback status={status} />

@@ -8,11 +8,14 @@ import { formatDate } from "../../utils/format-date";
 import { formatCount, formatRounds } from "../../utils/format-number";
 import { joinDetails } from "../../utils/format-text";
 
-type Props = { lot: AmmoLotWithStock };
+type Props = {
+  lot: AmmoLotWithStock;
+  /** For a card outside its caliber's group: names the caliber and has no meter. */
+  isCompact: boolean;
+};
 
-export const LotCard = ({ lot }: Props) => {
+export const LotCard = ({ lot, isCompact }: Props) => {
   const navigation = useNavigation();
-  const isDepleted = lot.quantityOnHand === 0;
 
   return (
     <Card
@@ -26,9 +29,9 @@ export const LotCard = ({ lot }: Props) => {
           </AppText>
           <AppText variant="meta" color="muted">
             {joinDetails(
-              isDepleted && lot.caliber,
+              isCompact && lot.caliber,
               formatGrain(lot.grain),
-              formatDate(lot.receivedOn),
+              !isCompact && formatDate(lot.receivedOn),
             )}
           </AppText>
         </View>
@@ -41,7 +44,7 @@ export const LotCard = ({ lot }: Props) => {
           {formatCount(lot.quantityOnHand)}
         </AppText>
       </View>
-      {!isDepleted && <StockMeter lot={lot} height={5} />}
+      {!isCompact && <StockMeter lot={lot} height={5} />}
     </Card>
   );
 };

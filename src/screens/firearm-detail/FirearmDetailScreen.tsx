@@ -11,7 +11,7 @@ import {
   SessionRow,
   StackScreen,
 } from "../../components";
-import { getFirearmName } from "../../domain/firearm";
+import { getFirearmName, isOwned } from "../../domain/firearm";
 import { summarizeLots } from "../../domain/session";
 import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useLiveQuery } from "../../hooks/use-live-query";
@@ -21,6 +21,7 @@ import { useServices } from "../../hooks/use-services";
 import type { FirearmDetail } from "../../services/firearms/firearm-service";
 import type { StackProps } from "../../types/navigation";
 
+import { DispositionNotice } from "./DispositionNotice";
 import { EventRow } from "./EventRow";
 import { FirearmPanel } from "./FirearmPanel";
 import { FirearmProperties } from "./FirearmProperties";
@@ -68,21 +69,23 @@ export const FirearmDetailScreen = ({ navigation, route }: StackProps<"FirearmDe
       title="Firearm"
       onEdit={() => navigation.navigate("FirearmForm", { firearmId })}
       actions={
-        <>
-          <Button
-            variant="outlined"
-            icon="plus"
-            label="Session"
-            accessibilityLabel="Log session"
-            onPress={() => openCreateForm("SessionForm", { firearmId })}
-            className="grow"
-          />
-          <Button
-            label="Log maintenance"
-            onPress={() => openCreateForm("MaintenanceForm", { firearmId })}
-            className="grow"
-          />
-        </>
+        isOwned(firearm) && (
+          <>
+            <Button
+              variant="outlined"
+              icon="plus"
+              label="Session"
+              accessibilityLabel="Log session"
+              onPress={() => openCreateForm("SessionForm", { firearmId })}
+              className="grow"
+            />
+            <Button
+              label="Log maintenance"
+              onPress={() => openCreateForm("MaintenanceForm", { firearmId })}
+              className="grow"
+            />
+          </>
+        )
       }
     >
       <HistoryList
@@ -91,15 +94,24 @@ export const FirearmDetailScreen = ({ navigation, route }: StackProps<"FirearmDe
         header={
           <View>
             <FirearmPanel firearm={firearm} />
+            <DispositionNotice firearm={firearm} />
             <FirearmStats detail={detail} />
-            <ReminderSection firearm={firearm} reminders={detail.reminders} />
+            {isOwned(firearm) && <ReminderSection firearm={firearm} reminders={detail.reminders} />}
             <SegmentedTabs labelsByValue={TAB_LABELS} value={tab} onChange={setTab} />
           </View>
         }
         footer={
           <View>
-            <FirearmProperties firearm={firearm} />
+            <FirearmProperties firearm={firearm} currency={detail.currency} />
             <PhotoSection title="Photos" photos={detail.photos} />
+            {isOwned(firearm) && (
+              <Button
+                variant="outlined"
+                label="Sold, lost or stolen"
+                onPress={() => navigation.navigate("DispositionForm", { firearmId })}
+                className="-mb-3.5 mt-6"
+              />
+            )}
             <DeleteButton
               label="Delete firearm"
               question={`Delete ${getFirearmName(firearm)}?`}

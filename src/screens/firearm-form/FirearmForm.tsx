@@ -2,6 +2,7 @@ import {
   CountField,
   DateField,
   FormScreen,
+  MoneyField,
   NotesField,
   PhotosField,
   RadioField,
@@ -13,6 +14,7 @@ import { FIREARM_TYPE_LABELS, getFirearmName } from "../../domain/firearm";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
 import type { FirearmFormData } from "../../services/firearms/firearm-service";
+import { formatPlainAmount } from "../../utils/money";
 import { firearmFormSchema, type FirearmFormValues } from "../../validation/firearm-form";
 
 import { AdditionalCalibersField } from "./AdditionalCalibersField";
@@ -29,6 +31,8 @@ const toFormValues = ({ firearm, photos }: FirearmFormData): FirearmFormValues =
   startingRounds: firearm?.startingRounds ? String(firearm.startingRounds) : "",
   additionalCalibers: firearm?.additionalCalibers ?? [],
   notes: firearm?.notes ?? "",
+  purchasePrice: formatPlainAmount(firearm?.purchasePrice),
+  currentValue: formatPlainAmount(firearm?.currentValue),
   photos,
 });
 
@@ -74,6 +78,14 @@ export const FirearmForm = ({ title, firearmId, data, onSaved }: Props) => {
       <AdditionalCalibersField form={form} />
       <NotesField form={form} name="notes" />
       <SectionHeader title="For insurance" className="mt-1" />
+      <MoneyField
+        form={form}
+        name="purchasePrice"
+        nextName="currentValue"
+        label="Purchase price"
+        unit={data.currency}
+      />
+      <MoneyField form={form} name="currentValue" label="Current value" unit={data.currency} />
       <PhotosField form={form} name="photos" label="Photos" />
     </FormScreen>
   );

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { AppText, Artwork, Card, ReminderBadge } from "../../components";
-import { getFirearmName } from "../../domain/firearm";
+import { formatDisposition, getFirearmName, isOwned } from "../../domain/firearm";
 import type { FirearmListItem } from "../../services/firearms/firearm-service";
 import { formatDate } from "../../utils/format-date";
 import { formatCount, pluralize } from "../../utils/format-number";
@@ -19,7 +19,12 @@ export const FirearmCard = memo(({ item: { firearm, lastCleaning, dueState } }: 
       className="mb-2.5"
     >
       <View className="flex-row items-center gap-3">
-        <Artwork name={firearm.type} width={108} height={62} />
+        <Artwork
+          name={firearm.type}
+          width={108}
+          height={62}
+          color={isOwned(firearm) ? "primary" : "outline"}
+        />
         <View className="flex-1">
           <AppText variant="name" numberOfLines={2}>
             {getFirearmName(firearm)}
@@ -39,7 +44,8 @@ export const FirearmCard = memo(({ item: { firearm, lastCleaning, dueState } }: 
       </View>
       <View className="-mb-1 mt-2 min-h-8 flex-row flex-wrap items-center justify-between gap-x-2 border-t border-divider pt-2">
         <AppText variant="meta" color="muted">
-          {lastCleaning ? `Cleaned ${formatDate(lastCleaning.date)}` : "No cleaning logged"}
+          {formatDisposition(firearm) ??
+            (lastCleaning ? `Cleaned ${formatDate(lastCleaning.date)}` : "No cleaning logged")}
         </AppText>
         {dueState && <ReminderBadge state={dueState} />}
       </View>

@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from "react";
-import { FlatList, View } from "react-native";
+import { SectionList, View } from "react-native";
 
 import {
   Button,
@@ -8,9 +8,10 @@ import {
   PromptPanel,
   QueryFallback,
   SearchBox,
+  SectionHeader,
   TabScreen,
 } from "../../components";
-import { matchesFirearm } from "../../domain/firearm";
+import { isOwned, matchesFirearm } from "../../domain/firearm";
 import { useLiveQuery } from "../../hooks/use-live-query";
 import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { useServices } from "../../hooks/use-services";
@@ -30,6 +31,12 @@ export const FirearmListScreen = () => {
       </TabScreen>
     );
   }
+
+  const matches = firearms.filter(({ firearm }) => matchesFirearm(firearm, deferredQuery));
+  const sections = [
+    { key: "owned", data: matches.filter(({ firearm }) => isOwned(firearm)) },
+    { key: "former", data: matches.filter(({ firearm }) => !isOwned(firearm)) },
+  ].filter((section) => section.data.length > 0);
 
   const emptyState =
     firearms.length === 0 ? (
@@ -65,9 +72,15 @@ export const FirearmListScreen = () => {
           <SearchBox placeholder="Make, model or caliber" value={query} onChangeText={setQuery} />
         </View>
       )}
-      <FlatList
+      <SectionList
         {...PAGE_SCROLL_PROPS}
-        data={firearms.filter(({ firearm }) => matchesFirearm(firearm, deferredQuery))}
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        renderSectionHeader={({ section }) =>
+          section.key === "former" ? (
+            <SectionHeader title="No longer owned" className="my-2.5" />
+          ) : null
+        }
         keyExtractor={({ firearm }) => firearm.id}
         renderItem={({ item }) => <FirearmCard item={item} />}
         ListEmptyComponent={emptyState}

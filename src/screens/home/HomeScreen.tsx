@@ -17,6 +17,7 @@ import { formatCount, pluralize } from "../../utils/format-number";
 
 import { DueSection } from "./DueSection";
 import { LastSessionSection } from "./LastSessionSection";
+import { LowStockSection } from "./LowStockSection";
 import { SetupPrompts } from "./SetupPrompts";
 
 const TITLE = "RangeTally";
@@ -82,6 +83,7 @@ export const HomeScreen = () => {
             {firearmCount > 0 && (
               <DueSection dueReminders={home.dueReminders} nextReminder={home.nextReminder} />
             )}
+            <LowStockSection lots={home.lowStockLots} />
             <LastSessionSection session={lastSession} />
           </View>
         )}

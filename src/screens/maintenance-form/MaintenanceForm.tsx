@@ -8,7 +8,7 @@ import {
   SectionHeader,
   SelectField,
 } from "../../components";
-import { getFirearmName } from "../../domain/firearm";
+import { getFirearmName, isOwned } from "../../domain/firearm";
 import { getEventTime, getKindSubject, MAINTENANCE_KIND_LABELS } from "../../domain/maintenance";
 import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useNow } from "../../hooks/use-now";
@@ -75,7 +75,7 @@ export const MaintenanceForm = ({ title, eventId, params, data }: Props) => {
         name="firearmId"
         label="Firearm"
         formatValue={formatFirearm}
-        requestValue={(firearmId) => requestFirearm(firearms, firearmId)}
+        requestValue={(firearmId) => requestFirearm(firearms.filter(isOwned), firearmId)}
       />
       <RadioField form={form} name="kind" label="Kind" labelsByValue={MAINTENANCE_KIND_LABELS} />
       <PartField form={form} reminders={reminders} />

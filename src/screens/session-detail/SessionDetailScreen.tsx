@@ -6,10 +6,12 @@ import {
   Button,
   DeleteButton,
   FallbackScreen,
+  InlineMessage,
   NotesSection,
   PAGE_SCROLL_PROPS,
   Panel,
   PhotoSection,
+  PropertyList,
   SectionHeader,
   StackScreen,
   Stat,
@@ -23,6 +25,7 @@ import type { StackProps } from "../../types/navigation";
 import { formatDate } from "../../utils/format-date";
 import { formatCount, formatRounds, pluralize } from "../../utils/format-number";
 import { joinDetails } from "../../utils/format-text";
+import { formatMoney } from "../../utils/money";
 
 import { LineCard } from "./LineCard";
 
@@ -36,6 +39,7 @@ export const SessionDetailScreen = ({ navigation, route }: StackProps<"SessionDe
   if (!session) {
     return <FallbackScreen title="Session" status={status} />;
   }
+  const { cost, currency } = session;
   const rounds = sumRounds(session.lines);
   const restoredRounds = sumRounds(session.lines.filter((line) => line.lotName !== null));
 
@@ -79,6 +83,13 @@ export const SessionDetailScreen = ({ navigation, route }: StackProps<"SessionDe
           ))}
         </View>
         <PhotoSection title="Targets" photos={session.photos} />
+        <PropertyList
+          title="Cost"
+          valuesByLabel={{
+            Ammunition: cost.amount === null ? null : formatMoney(cost.amount, currency),
+          }}
+        />
+        {cost.isPartial && <InlineMessage tone="muted" text="Leaves out rounds without a price." />}
         <NotesSection notes={session.notes} />
         <DeleteButton
           label="Delete session"

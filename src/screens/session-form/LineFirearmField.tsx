@@ -9,7 +9,7 @@ import {
   requestFirearm,
   useSelectController,
 } from "../../components";
-import { getFirearmName } from "../../domain/firearm";
+import { getFirearmName, isOwned } from "../../domain/firearm";
 import { DELETED_FIREARM_LABEL } from "../../domain/session";
 import { getDefaultLotId, listCompatibleLots } from "../../domain/session-lines";
 import { useOpenCreateForm } from "../../hooks/use-open-create-form";
@@ -51,7 +51,7 @@ export const LineFirearmField = ({ onRemove, ...props }: Props) => {
 
   const selectFirearm = async () => {
     const selectedId = await requestFirearm(
-      options.firearms,
+      options.firearms.filter(isOwned),
       firearmId,
       <Button
         variant="outlined"

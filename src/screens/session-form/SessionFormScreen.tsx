@@ -7,6 +7,7 @@ import {
   PromptPanel,
   StackScreen,
 } from "../../components";
+import { isOwned } from "../../domain/firearm";
 import { useLiveQuery } from "../../hooks/use-live-query";
 import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { useRecordId } from "../../hooks/use-record-id";
@@ -29,7 +30,7 @@ export const SessionFormScreen = ({ route: { params } }: StackProps<"SessionForm
     return <FallbackScreen title={title} status={status} />;
   }
 
-  if (!params.sessionId && data.firearms.length === 0) {
+  if (!params.sessionId && !data.firearms.some(isOwned)) {
     return (
       <StackScreen title={title}>
         <ScrollView {...PAGE_SCROLL_PROPS}>

@@ -1,11 +1,12 @@
 import { Watch } from "react-hook-form";
 
-import { CountField, DateField, FormScreen } from "../../components";
+import { DateField, FormScreen, MoneyField, QuantityField } from "../../components";
 import { useNow } from "../../hooks/use-now";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
 import { toDateString } from "../../utils/dates";
 import { formatRounds } from "../../utils/format-number";
+import { formatPlainAmount } from "../../utils/money";
 import { parseWholeNumber } from "../../utils/parse-number";
 import { receiptFormSchema } from "../../validation/ammo-forms";
 
@@ -19,6 +20,7 @@ export const ReceiptForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFo
   const form = useSchemaForm(receiptFormSchema, () => ({
     quantity: String(receipt?.delta ?? ""),
     receivedOn: receipt?.receivedOn ?? toDateString(now),
+    totalCost: formatPlainAmount(receipt?.totalCost),
   }));
 
   const getDelta = (text: string) => {
@@ -50,15 +52,16 @@ export const ReceiptForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFo
         name="quantity"
         render={(text) => <LotPreview lot={lot} delta={getDelta(text)} />}
       />
-      <CountField
-        form={form}
-        name="quantity"
-        label="Quantity"
-        unit="rounds"
-        isLarge
-        autoFocus={!receipt}
-      />
+      <QuantityField form={form} name="quantity" label="Quantity" autoFocus={!receipt} />
       <DateField form={form} name="receivedOn" label="Date received" />
+      <MoneyField
+        form={form}
+        name="totalCost"
+        label="Price paid"
+        placeholder="Optional"
+        unit={data.currency}
+        hint="For the whole quantity above."
+      />
     </FormScreen>
   );
 };

@@ -1,7 +1,10 @@
+import { subDays } from "date-fns/subDays";
+
 import {
   countAdjustments,
   findAdjustment,
   listAdjustmentLog,
+  listReceiptCosts,
 } from "../../database/tables/ammo-adjustments";
 import {
   findAmmoLot,
@@ -10,9 +13,12 @@ import {
   markAmmoLotDeleted,
 } from "../../database/tables/ammo-lots";
 import { listFirearmCalibers } from "../../database/tables/firearms";
+import { getCurrency } from "../../database/tables/preferences";
 import { countSessionsByLine, sumLotRounds } from "../../database/tables/session-lines";
 import { listSessionsByLine } from "../../database/tables/sessions";
 import { type CaliberGroup, groupLotsByCaliber } from "../../domain/ammo-lot";
+import { type CostTotal, getStockValue, sumCosts } from "../../domain/cost";
+import { estimateDaysLeft, PACE_DAY_COUNT } from "../../domain/stock-forecast";
 import type { AmmoAdjustment } from "../../types/records";
 import type { AdjustmentLogEntry, AmmoLotWithStock, SessionWithLines } from "../../types/views";
 import type { AmmoLotInput } from "../../validation/ammo-forms";
@@ -20,11 +26,19 @@ import type { ServiceContext } from "../service-context";
 
 import { requireAmmoLot, writeAmmoLot } from "./write-stock";
 
-export type AmmoList = { groups: CaliberGroup[]; depletedLots: AmmoLotWithStock[] };
+export type AmmoList = {
+  groups: CaliberGroup[];
+  depletedLots: AmmoLotWithStock[];
+  stockValue: CostTotal;
+  currency: string;
+};
 
 export type AmmoDetail = {
   lot: AmmoLotWithStock;
   roundsFired: number;
+  daysLeft: number | null;
+  totalPaid: CostTotal;
+  currency: string;
   sessionCount: number;
   adjustmentCount: number;
   adjustments: AdjustmentLogEntry[];
@@ -36,6 +50,7 @@ export type AmmoFormData = {
   firstReceipt: AmmoAdjustment | null;
   firearmCalibers: string[];
   recentBrands: string[];
+  currency: string;
 };
 
 export const createAmmoService = ({ database, clock, crypto, limits }: ServiceContext) => ({
@@ -44,6 +59,8 @@ export const createAmmoService = ({ database, clock, crypto, limits }: ServiceCo
     return {
       groups: groupLotsByCaliber(lots.filter((lot) => lot.quantityOnHand > 0)),
       depletedLots: lots.filter((lot) => lot.quantityOnHand === 0).reverse(),
+      stockValue: getStockValue(lots),
+      currency: await database.read(getCurrency),
     };
   },
 
@@ -53,9 +70,13 @@ export const createAmmoService = ({ database, clock, crypto, limits }: ServiceCo
       if (!lot) {
         return null;
       }
+      const paceStart = subDays(clock.now(), PACE_DAY_COUNT).getTime();
       return {
         lot,
         roundsFired: await sumLotRounds(sql, id),
+        daysLeft: estimateDaysLeft(lot.quantityOnHand, await sumLotRounds(sql, id, paceStart)),
+        totalPaid: sumCosts(await listReceiptCosts(sql, id)),
+        currency: await getCurrency(sql),
         sessionCount: await countSessionsByLine(sql, "lotId", id),
         adjustmentCount: await countAdjustments(sql, id),
         adjustments: await listAdjustmentLog(sql, id, historyLimit),
@@ -71,6 +92,7 @@ export const createAmmoService = ({ database, clock, crypto, limits }: ServiceCo
         firstReceipt: lot && (await findAdjustment(sql, lot.firstReceiptId)),
         firearmCalibers: await listFirearmCalibers(sql),
         recentBrands: await listRecentBrands(sql),
+        currency: await getCurrency(sql),
       };
     }),
 

@@ -4,6 +4,7 @@ import {
   upsertAdjustment,
 } from "../../database/tables/ammo-adjustments";
 import { findAmmoLot, updateLotReceivedOn } from "../../database/tables/ammo-lots";
+import { getCurrency } from "../../database/tables/preferences";
 import type { AmmoAdjustment } from "../../types/records";
 import type { AmmoLotWithStock } from "../../types/views";
 import type { ReceiptInput, RecountInput } from "../../validation/ammo-forms";
@@ -13,11 +14,15 @@ import { assertCorrectionAllowed, requireAmmoLot, writeReceipt } from "./write-s
 
 export type AdjustmentKey = { lotId: string; adjustmentId: string };
 
-export type AdjustmentFormData = { lot: AmmoLotWithStock; adjustment: AmmoAdjustment | null };
+export type AdjustmentFormData = {
+  lot: AmmoLotWithStock;
+  adjustment: AmmoAdjustment | null;
+  currency: string;
+};
 
 /** Returns the change in the lot's balance when `quantity` is saved as the recount. */
 export const getRecountChange = (
-  { lot, adjustment }: AdjustmentFormData,
+  { lot, adjustment }: Omit<AdjustmentFormData, "currency">,
   quantity: number,
 ): number => quantity - (adjustment?.countedQuantity ?? lot.balance);
 
@@ -26,7 +31,8 @@ export const createStockService = ({ database, clock }: ServiceContext) => ({
   loadAdjustmentForm: (key: AdjustmentKey): Promise<AdjustmentFormData | null> =>
     database.read(async (sql) => {
       const lot = await findAmmoLot(sql, key.lotId);
-      return lot && { lot, adjustment: await findAdjustment(sql, key.adjustmentId) };
+      const adjustment = await findAdjustment(sql, key.adjustmentId);
+      return lot && { lot, adjustment, currency: await getCurrency(sql) };
     }),
 
   saveReceipt: (key: AdjustmentKey, input: ReceiptInput): Promise<AmmoLotWithStock> =>

@@ -45,7 +45,7 @@ export const writeReceipt = async (
   sql: SqlExecutor,
   write: RecordWrite,
   lot: AmmoLotWithStock,
-  { quantity, receivedOn }: ReceiptInput,
+  { quantity, receivedOn, totalCost }: ReceiptInput,
 ): Promise<void> => {
   const saved = await findAdjustment(sql, write.id);
   assertNotInFuture(
@@ -62,6 +62,7 @@ export const writeReceipt = async (
     lotId: lot.id,
     reason: "received",
     delta: quantity,
+    totalCost,
     receivedOn,
     at: saved?.receivedOn === receivedOn ? saved.at : getReceiptTime(receivedOn, write.now),
   });
@@ -71,7 +72,7 @@ export const writeReceipt = async (
 export const writeAmmoLot = async (
   sql: SqlExecutor,
   write: RecordWrite,
-  { quantity, ...fields }: AmmoLotInput,
+  { quantity, totalCost, ...fields }: AmmoLotInput,
   crypto: CryptoAdapter,
 ): Promise<void> => {
   const firstReceiptId = (await findFirstReceiptId(sql, write.id)) ?? crypto.createUuid();
@@ -81,6 +82,6 @@ export const writeAmmoLot = async (
     firstReceiptId,
   });
   const lot = await requireAmmoLot(sql, write.id);
-  const receipt = { quantity, receivedOn: fields.receivedOn };
+  const receipt = { quantity, totalCost, receivedOn: fields.receivedOn };
   await writeReceipt(sql, { id: firstReceiptId, now: write.now }, lot, receipt);
 };

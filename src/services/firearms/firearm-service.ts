@@ -1,4 +1,9 @@
-import { findFirearm, listFirearms, markFirearmDeleted } from "../../database/tables/firearms";
+import {
+  findFirearm,
+  listFirearms,
+  markFirearmDeleted,
+  updateDisposition,
+} from "../../database/tables/firearms";
 import {
   countFirearmEvents,
   getLastCleanings,
@@ -8,6 +13,7 @@ import { listOwnedPhotos, markPhotosDeleted } from "../../database/tables/photos
 import { getCurrency } from "../../database/tables/preferences";
 import { countSessionsByLine } from "../../database/tables/session-lines";
 import { listSessionsByLine } from "../../database/tables/sessions";
+import { assertNotInFuture } from "../../domain/date-rules";
 import { sortFirearms } from "../../domain/firearm";
 import {
   needsAttention,
@@ -22,7 +28,7 @@ import type {
   SessionWithLines,
 } from "../../types/views";
 import { groupBy } from "../../utils/collections";
-import type { FirearmInput } from "../../validation/firearm-form";
+import type { DispositionInput, FirearmInput } from "../../validation/firearm-form";
 import { deleteUnusedPhotoFiles, writePhotos } from "../photos/photo-files";
 import { listReminderStatuses } from "../reminders/reminder-statuses";
 import type { ServiceContext } from "../service-context";
@@ -105,6 +111,19 @@ export const createFirearmService = ({ database, clock, files, limits }: Service
     });
     await deleteUnusedPhotoFiles({ database, files }, removedPaths);
   },
+
+  saveDisposition: (id: string, input: DispositionInput): Promise<void> =>
+    database.write((sql) => {
+      const now = clock.now();
+      assertNotInFuture({ field: "dispositionOn", date: input.dispositionOn }, now);
+      return updateDisposition(sql, { id, now }, input);
+    }),
+
+  /** Keeps the note, so that an accidental tap loses no text. */
+  clearDisposition: (id: string): Promise<void> =>
+    database.write((sql) =>
+      updateDisposition(sql, { id, now: clock.now() }, { disposition: null, dispositionOn: null }),
+    ),
 
   deleteFirearm: async (id: string): Promise<void> => {
     const removedPaths = await database.write(async (sql) => {

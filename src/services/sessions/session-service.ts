@@ -1,9 +1,11 @@
 import { getLatestRecountTimes } from "../../database/tables/ammo-adjustments";
-import { listAmmoLots } from "../../database/tables/ammo-lots";
+import { listAmmoLots, listSessionLots } from "../../database/tables/ammo-lots";
 import { listFirearms } from "../../database/tables/firearms";
 import { listOwnedPhotos, markPhotosDeleted } from "../../database/tables/photos";
+import { getCurrency } from "../../database/tables/preferences";
 import { getLastUsedLotIds, sumRoundsByMonth } from "../../database/tables/session-lines";
 import { findSession, listRecentLocations, listSessions } from "../../database/tables/sessions";
+import { type CostTotal, getRoundsCost, sumCosts } from "../../domain/cost";
 import { getMonthRange, listRecentMonths } from "../../domain/date-rules";
 import { sortFirearms } from "../../domain/firearm";
 import { isDue, type ReminderStatus } from "../../domain/reminder-status";
@@ -26,7 +28,11 @@ export type SessionMonth = MonthlyRounds & { sessions: SessionWithLines[] };
 
 export type SessionList = { chart: MonthlyRounds[]; months: SessionMonth[] };
 
-export type SessionDetail = SessionWithLines & { photos: PhotoFields[] };
+export type SessionDetail = SessionWithLines & {
+  photos: PhotoFields[];
+  cost: CostTotal;
+  currency: string;
+};
 
 export type SessionFormData = LineOptions & {
   photos: PhotoFields[];
@@ -55,7 +61,19 @@ export const createSessionService = (
   loadSession: (id: string): Promise<SessionDetail | null> =>
     database.read(async (sql) => {
       const session = await findSession(sql, id);
-      return session && { ...session, photos: await listOwnedPhotos(sql, id) };
+      if (!session) {
+        return null;
+      }
+      const lots = await listSessionLots(sql, id);
+      const lineCosts = session.lines.map(({ lotId, rounds }) =>
+        getRoundsCost(rounds, lots.find((lot) => lot.id === lotId)?.costPerRound ?? null),
+      );
+      return {
+        ...session,
+        photos: await listOwnedPhotos(sql, id),
+        cost: sumCosts(lineCosts),
+        currency: await getCurrency(sql),
+      };
     }),
 
   loadSessionForm: (id: string): Promise<SessionFormData> =>

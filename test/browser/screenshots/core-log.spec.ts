@@ -31,7 +31,10 @@ test("ammunition", async ({ app, capture }) => {
   await app.press(/^Federal/);
   await capture("ammo-detail");
   await app.press("Receive more");
-  await app.fill("Quantity", "500");
+  await app.press("Count by boxes");
+  await app.fill("Boxes", "10");
+  await capture("boxes-dialog");
+  await app.press("Use 500");
   await capture("receipt-form");
   await app.press("Save receipt");
   await app.press("Recount");

@@ -1,0 +1,16 @@
+import { test } from "../support/app-driver";
+
+test("a sold firearm", async ({ app, capture }) => {
+  await app.launch({ log: "demo" });
+  await app.openTab("Firearms");
+  await app.press(/^Mossberg/);
+  await app.press("Sold, lost or stolen");
+  await app.fill("Notes", "To a club member, through Hill Sporting Goods.");
+  await capture("disposition-form");
+  await app.press("Save status");
+  await app.scrollTo("Bring back");
+  await capture("firearm-detail-sold");
+  await app.press("Back");
+  await app.scrollTo("No longer owned");
+  await capture("firearms-sold");
+});
