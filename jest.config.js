@@ -18,6 +18,7 @@ const createProject = (platform, testFilePattern) => ({
   resolver: "react-native-reanimated/jest/resolver.js",
   roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test"],
   testMatch: [testFilePattern],
+  testPathIgnorePatterns: ["<rootDir>/test/(contract|faults)/"],
   testEnvironment: "<rootDir>/test/jest/environment.js",
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/test/jest/setup.js"],
@@ -29,8 +30,20 @@ const createProject = (platform, testFilePattern) => ({
   ],
 });
 
+// These tests start other processes and use Node's own networking.
+const integrationProject = {
+  displayName: "integration",
+  roots: ["<rootDir>/test/contract", "<rootDir>/test/faults"],
+  testMatch: ["**/*.test.ts"],
+  transformIgnorePatterns: ["/node_modules/(?!@noble)"],
+};
+
 // Only tests that render depend on the platform, so the others run once.
 module.exports = {
-  projects: [createProject("ios", "**/*.test.{ts,tsx}"), createProject("android", "**/*.test.tsx")],
+  projects: [
+    createProject("ios", "**/*.test.{ts,tsx}"),
+    createProject("android", "**/*.test.tsx"),
+    integrationProject,
+  ],
   testTimeout: 60_000,
 };

@@ -30,6 +30,8 @@ export const writeDemoLog = async (services: Services, clock: FakeClock): Promis
   const lots = await writeDemoLots(services);
   await writeDemoMaintenance(services, { pistol, rifle, shotgun, revolver });
 
+  await services.settings.updateSettings({ transferFileSavedAt: subDays(now, 19).getTime() });
+
   const routines = [
     {
       location: "County Indoor",

@@ -1,40 +1,16 @@
 import type { Database } from "../../src/database/database";
-import { toEventColumns } from "../../src/database/tables/maintenance-events";
-import { toReminderColumns } from "../../src/database/tables/reminder-rules";
-import type { SqlExecutor } from "../../src/types/adapters";
+import { RECORD_STORES } from "../../src/database/portable/record-stores";
 
 import type { GeneratedLog } from "./generate-log";
 
-const insertRows = async (sql: SqlExecutor, table: string, rows: object[]): Promise<void> => {
-  const columns = Object.keys(rows[0] ?? {});
-  await sql.execute(
-    `INSERT INTO ${table} (${columns.join(", ")})
-     SELECT ${columns.map((column) => `value ->> '${column}'`).join(", ")} FROM json_each($rows)`,
-    { $rows: JSON.stringify(rows) },
-  );
-};
-
-/** One statement for each table: saving a large log through the services would take minutes. */
-export const insertLog = (
-  database: Database,
-  { sessions, ...tables }: GeneratedLog,
-): Promise<void> =>
+/** Writes in bulk: saving a large log through the services would take minutes in the preview. */
+export const insertLog = (database: Database, log: GeneratedLog): Promise<void> =>
   database.write(async (sql) => {
-    const rowsByTable = {
-      ...tables,
-      maintenanceEvents: tables.maintenanceEvents.map(toEventColumns),
-      reminderRules: tables.reminderRules.map(toReminderColumns),
-      sessions: sessions.map(({ lines: _lines, ...session }) => session),
-      sessionLines: sessions.flatMap(({ lines, startedAt, createdAt }) =>
-        lines.map((line, lineIndex) => ({
-          ...line,
-          lineIndex,
-          sessionStartedAt: startedAt,
-          sessionCreatedAt: createdAt,
-        })),
-      ),
-    };
-    for (const [table, rows] of Object.entries(rowsByTable)) {
-      await insertRows(sql, table, rows);
-    }
+    const sessions = log.sessions.map((session) => ({ ...session, adjustments: [] }));
+    await RECORD_STORES.firearm.replaceRecords(sql, log.firearms);
+    await RECORD_STORES.ammoLot.replaceRecords(sql, log.ammoLots);
+    await RECORD_STORES.session.replaceRecords(sql, sessions);
+    await RECORD_STORES.ammoAdjustment.replaceRecords(sql, log.ammoAdjustments);
+    await RECORD_STORES.maintenanceEvent.replaceRecords(sql, log.maintenanceEvents);
+    await RECORD_STORES.reminderRule.replaceRecords(sql, log.reminderRules);
   });

@@ -2,6 +2,8 @@ import type { Adapters } from "../../src/types/adapters";
 import type { ImageAdapter } from "../../src/types/files";
 
 import { createStandIns } from "./create-stand-ins";
+import { createFakeNetwork } from "./fake-network";
+import { createMemorySyncServer } from "./memory-sync-server";
 import { nodeCrypto } from "./node-crypto";
 import { createMemoryDatabase } from "./node-database";
 
@@ -20,5 +22,6 @@ export const createNodeAdapters = () =>
     clock: Date,
     crypto: nodeCrypto,
     images: fakeImages,
+    syncApi: createFakeNetwork(createMemorySyncServer()),
     datePicker: { presentation: "dialog", pickDate: async () => null },
   }) satisfies Adapters;

@@ -15,7 +15,7 @@ import { nativeDatePicker } from "./native-date-picker";
 import { createSqliteDatabase } from "./sqlite-database";
 
 /** Leaves out the adapters that depend on how the app was built. */
-export const createDeviceAdapters = (): Omit<Adapters, "billing"> => ({
+export const createDeviceAdapters = (): Omit<Adapters, "billing" | "syncApi"> => ({
   database: createEncryptedDatabase({
     database: createSqliteDatabase("rangetally.db"),
     secureStore: expoSecureStore,

@@ -1,3 +1,5 @@
+import { useEffect } from "react";
+
 import { OverlayHost, Scanlines } from "../components";
 import { useForegroundEffect } from "../hooks/use-app-state-change";
 import { useServices } from "../hooks/use-services";
@@ -7,9 +9,11 @@ import { RootNavigator } from "./RootNavigator";
 import { useQueryInvalidation } from "./use-query-invalidation";
 
 export const AppShell = () => {
-  const { entitlement } = useServices();
+  const { entitlement, sync } = useServices();
   useQueryInvalidation();
   useForegroundEffect(() => void entitlement.refreshEntitlement());
+  useEffect(() => sync.startScheduling(), [sync]);
+  useForegroundEffect(() => void sync.requestSync());
 
   return (
     <>

@@ -4,21 +4,28 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { dismissOverlay } from "../hooks/overlay-store";
 import { AmmoDetailScreen } from "../screens/ammo-detail/AmmoDetailScreen";
 import { AmmoFormScreen } from "../screens/ammo-form/AmmoFormScreen";
+import { BackupScreen } from "../screens/backup/BackupScreen";
 import { CameraScreen } from "../screens/camera/CameraScreen";
+import { CreateVaultScreen } from "../screens/create-vault/CreateVaultScreen";
 import { DispositionFormScreen } from "../screens/disposition-form/DispositionFormScreen";
 import { DueListScreen } from "../screens/due-list/DueListScreen";
 import { FirearmDetailScreen } from "../screens/firearm-detail/FirearmDetailScreen";
 import { FirearmFormScreen } from "../screens/firearm-form/FirearmFormScreen";
+import { JoinVaultScreen } from "../screens/join-vault/JoinVaultScreen";
 import { LicensesScreen } from "../screens/licenses/LicensesScreen";
 import { MaintenanceFormScreen } from "../screens/maintenance-form/MaintenanceFormScreen";
 import { PhotoViewerScreen } from "../screens/photo-viewer/PhotoViewerScreen";
 import { PrivacyScreen } from "../screens/privacy/PrivacyScreen";
 import { ReminderFormScreen } from "../screens/reminder-form/ReminderFormScreen";
+import { RestoreFileScreen } from "../screens/restore-file/RestoreFileScreen";
+import { SaveFileScreen } from "../screens/save-file/SaveFileScreen";
 import { SessionDetailScreen } from "../screens/session-detail/SessionDetailScreen";
 import { SessionFormScreen } from "../screens/session-form/SessionFormScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
 import { StockAdjustmentScreen } from "../screens/stock-adjustment/StockAdjustmentScreen";
+import { TransferScreen } from "../screens/transfer/TransferScreen";
 import { UpgradeScreen } from "../screens/upgrade/UpgradeScreen";
+import { VaultCodeScreen } from "../screens/vault-code/VaultCodeScreen";
 import { COLORS } from "../theme/tokens";
 import type { StackParams } from "../types/navigation";
 
@@ -61,6 +68,13 @@ export const RootNavigator = () => (
       <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Screen name="Upgrade" component={UpgradeScreen} />
       <Stack.Screen name="DispositionForm" component={DispositionFormScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="CreateVault" component={CreateVaultScreen} />
+      <Stack.Screen name="JoinVault" component={JoinVaultScreen} />
+      <Stack.Screen name="VaultCode" component={VaultCodeScreen} />
+      <Stack.Screen name="Transfer" component={TransferScreen} />
+      <Stack.Screen name="SaveFile" component={SaveFileScreen} />
+      <Stack.Screen name="RestoreFile" component={RestoreFileScreen} />
     </Stack.Navigator>
   </NavigationContainer>
 );

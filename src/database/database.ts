@@ -5,6 +5,9 @@ import { applyMigrations } from "./apply-migrations";
 import { MIGRATIONS } from "./migrations";
 import { runInTransaction, type SqlTask } from "./transaction";
 
+type CommitOrigin = "local" | "sync";
+type CommitListener = (origin: CommitOrigin) => void;
+
 /**
  * One connection behind one queue, so a read never sees another task's open transaction.
  * A task must not call `read` or `write`: it would wait for itself.
@@ -12,9 +15,9 @@ import { runInTransaction, type SqlTask } from "./transaction";
 export type Database = {
   read: <Result>(task: SqlTask<Result>) => Promise<Result>;
   /** Runs `task` in one transaction, then notifies the commit listeners. */
-  write: <Result>(task: SqlTask<Result>) => Promise<Result>;
+  write: <Result>(task: SqlTask<Result>, origin?: CommitOrigin) => Promise<Result>;
   /** Returns the function that unsubscribes. */
-  subscribeToCommits: (listener: () => void) => () => void;
+  subscribeToCommits: (listener: CommitListener) => () => void;
   close: () => Promise<void>;
 };
 
@@ -27,14 +30,14 @@ const CONNECTION_SETTINGS = `
 
 const createDatabase = (connection: SqlConnection): Database => {
   const enqueueTask = createTaskQueue();
-  const commitListeners = new Set<() => void>();
+  const commitListeners = new Set<CommitListener>();
   let closing: Promise<void> | undefined;
 
   return {
     read: (task) => enqueueTask(() => task(connection)),
-    write: async (task) => {
+    write: async (task, origin = "local") => {
       const result = await enqueueTask(() => runInTransaction(connection, task));
-      commitListeners.forEach((listener) => listener());
+      commitListeners.forEach((listener) => listener(origin));
       return result;
     },
     subscribeToCommits: (listener) => {

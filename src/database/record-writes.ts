@@ -16,7 +16,7 @@ export type RecordTable =
 export type RecordWrite = { id: string; now: Timestamp };
 
 // updatedAt must grow even when this phone's clock is behind the record's previous writer.
-const MARK_UPDATED = "updatedAt = max($updatedAt, updatedAt + 1)";
+const MARK_UPDATED = "updatedAt = max($updatedAt, updatedAt + 1), isDirty = 1";
 
 /** Inserts the record, or replaces its `columns`. Saving a deleted record restores it. */
 export const upsertRecord = (

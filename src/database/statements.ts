@@ -17,8 +17,23 @@ export const buildAssignments = (columns: Columns): string =>
     .map((name) => `${name} = $${name}`)
     .join(", ");
 
-export const insertRow = (sql: SqlExecutor, table: string, columns: Columns): Promise<void> =>
-  sql.execute(buildInsert(table, columns), toParameters(columns));
+/** One statement for all `rows`, which must have the same keys. */
+export const replaceRows = async (
+  sql: SqlExecutor,
+  table: string,
+  rows: object[],
+): Promise<void> => {
+  const [firstRow] = rows;
+  if (!firstRow) {
+    return;
+  }
+  const names = Object.keys(firstRow);
+  await sql.execute(
+    `REPLACE INTO ${table} (${names.join(", ")})
+     SELECT ${names.map((name) => `value ->> '${name}'`).join(", ")} FROM json_each($rows)`,
+    { $rows: JSON.stringify(rows) },
+  );
+};
 
 export const selectRow = async <Row>(
   sql: SqlExecutor,

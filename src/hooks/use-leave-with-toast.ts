@@ -7,6 +7,9 @@ export const useLeaveWithToast = (): ((message: string) => void) => {
   const navigation = useNavigation();
   return (message) => {
     showToast(message);
-    navigation.goBack();
+    // The owner may have left during a long task, and going back would then close another screen.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 };

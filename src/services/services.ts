@@ -14,6 +14,8 @@ import { createLimitService } from "./pro/limit-service";
 import { createReminderService } from "./reminders/reminder-service";
 import { createSessionService } from "./sessions/session-service";
 import { createSettingsService } from "./settings/settings-service";
+import { createSyncService } from "./sync/sync-service";
+import { createTransferService } from "./transfer/transfer-service";
 
 const createServices = async (adapters: Adapters, database: Database) => {
   const settings = await createSettingsService(database, adapters.clock);
@@ -21,6 +23,7 @@ const createServices = async (adapters: Adapters, database: Database) => {
   const limits = createLimitService(database, entitlement);
   const context = { ...adapters, database, settings, entitlement, limits };
   const notifications = createNotificationService(context);
+  const sync = await createSyncService(context);
 
   return {
     adapters,
@@ -37,10 +40,13 @@ const createServices = async (adapters: Adapters, database: Database) => {
     maintenance: createMaintenanceService(context),
     reminders: createReminderService(context, notifications),
     photos: createPhotoService(context),
+    sync,
+    transfer: createTransferService(context),
     stop: database.close,
 
     /** The services are stopped afterwards, even when this rejects. */
     deleteAllData: async (): Promise<void> => {
+      await sync.leaveVault();
       await database.close();
       await eraseDeviceData(adapters);
     },

@@ -1,8 +1,10 @@
 import type { ComponentType } from "react";
 
 import type { BillingAdapter } from "./billing";
+import type { CryptoAdapter } from "./crypto";
 import type { DocumentAdapter, FileAdapter, ImageAdapter } from "./files";
 import type { Timestamp } from "./records";
+import type { SyncApi } from "./sync-api";
 
 export type SqlValue = string | number | null;
 
@@ -40,11 +42,6 @@ export type AuthenticationAdapter = {
 };
 
 export type Clock = { now: () => Timestamp };
-
-export type CryptoAdapter = {
-  createUuid: () => string;
-  getRandomBytes: (byteCount: number) => Uint8Array;
-};
 
 export type DatePickerRequest = {
   mode: "date" | "time" | "datetime";
@@ -100,4 +97,5 @@ export type Adapters = {
   authentication: AuthenticationAdapter;
   systemSettings: { openSettings: () => Promise<void> };
   billing: BillingAdapter;
+  syncApi: SyncApi;
 };

@@ -35,6 +35,13 @@ export type StackParams = {
   Camera: undefined;
   PhotoViewer: { photos: PhotoFields[]; initialIndex: number };
   Settings: undefined;
+  Backup: undefined;
+  CreateVault: undefined;
+  JoinVault: undefined;
+  VaultCode: undefined;
+  Transfer: undefined;
+  SaveFile: undefined;
+  RestoreFile: { fileName: string };
   Privacy: undefined;
   Licenses: undefined;
   Upgrade: { reason?: UpgradeReason };

@@ -136,10 +136,17 @@ export type Preferences = RecordMetadata & { currency: string };
 export type PhotoFields = ImageSize & { id: string; localPath: StoragePath; takenAt: Timestamp };
 
 /** A photo belongs to either a session or a firearm. */
-export type Photo = PhotoFields & { sessionId: string | null; firearmId: string | null };
+export type Photo = PhotoFields & {
+  sessionId: string | null;
+  firearmId: string | null;
+  deletedAt: Timestamp | null;
+};
 
 /** Settings that stay on this phone. */
 export type DeviceSettings = {
   isAppLockOn: boolean;
   areScanlinesOn: boolean;
+  areDiagnosticsOn: boolean;
+  transferFileSavedAt: Timestamp | null;
+  copyNoticeDismissedAt: Timestamp | null;
 };

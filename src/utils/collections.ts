@@ -27,3 +27,8 @@ export const getOnlyItem = <Item>(items: readonly Item[]): Item | undefined =>
 
 export const toggleItem = <Item>(items: readonly Item[], item: Item): Item[] =>
   items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+
+export const splitIntoChunks = <Item>(items: readonly Item[], chunkSize: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );

@@ -28,12 +28,15 @@ const expectCountsOnScreen = async ({ onHand, totalRounds }) => {
 it("acceptance check 1: a fresh install shows empty states, no sign-in and makes no request", async () => {
   const fetchSpy = jest.spyOn(globalThis, "fetch");
 
-  await renderApp(createTestAdapters());
+  const adapters = createTestAdapters();
+
+  await renderApp(adapters);
 
   await expectText("Add your first firearm");
   await expectLabel("Add ammunition");
   expectNoText(/sign in|log in/i);
   expect(fetchSpy).not.toHaveBeenCalled();
+  expect(adapters.syncApi.getCallCount()).toBe(0);
 });
 
 it("acceptance check 2: a firearm with only a make is not saved", async () => {

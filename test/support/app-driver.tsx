@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
+import { calendarDatePicker } from "../../dev/stand-ins/calendar-date-picker";
 import { App } from "../../src/app/App";
 import { dismissOverlay } from "../../src/hooks/overlay-store";
 
@@ -20,7 +21,7 @@ beforeEach(() => {
 });
 
 export const renderApp = async (adapters) => {
-  await render(<App adapters={adapters} />);
+  await render(<App adapters={{ ...adapters, datePicker: calendarDatePicker }} />);
   await screen.findAllByRole("heading");
 };
 

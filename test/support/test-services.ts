@@ -1,4 +1,3 @@
-import { calendarDatePicker } from "../../dev/stand-ins/calendar-date-picker";
 import { createFakeClock } from "../../dev/stand-ins/fake-clock";
 import { instrumentDatabase } from "../../dev/stand-ins/instrumented-database";
 import { createNodeAdapters } from "../../dev/stand-ins/node-adapters";
@@ -12,8 +11,6 @@ export const createTestAdapters = (overrides = {}) => ({
   ...createNodeAdapters(),
   database: instrumentDatabase(createMemoryDatabase()),
   clock: createFakeClock("2026-10-15T12:00"),
-
-  datePicker: calendarDatePicker,
 
   ...overrides,
 });

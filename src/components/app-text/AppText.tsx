@@ -10,6 +10,8 @@ const VARIANTS = {
   name: { className: "font-display text-name", maxScale: 1.7 },
   section: { className: "font-display text-section", maxScale: 1.7 },
   badge: { className: "font-display text-badge", maxScale: 1.7 },
+  // For text that is copied by hand: in the display font, M and H look alike.
+  code: { className: "font-body text-name", maxScale: 1.2 },
   input: { className: "font-body text-input", maxScale: 2 },
   body: { className: "font-body text-body", maxScale: 2 },
   meta: { className: "font-body text-meta", maxScale: 2 },

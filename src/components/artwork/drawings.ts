@@ -1,4 +1,5 @@
-export type ArtworkName = "pistol" | "revolver" | "rifle" | "shotgun" | "target" | "cartridge";
+export type ArtworkName =
+  "pistol" | "revolver" | "rifle" | "shotgun" | "target" | "cartridge" | "vault";
 
 type Drawing = {
   width: number;
@@ -107,6 +108,21 @@ export const DRAWINGS: Record<ArtworkName, Drawing> = {
       "M71 74 a3 3 0 1 0 6 0 a3 3 0 1 0 -6 0",
       "M83 78 a3 3 0 1 0 6 0 a3 3 0 1 0 -6 0",
       "M76 88 a3 3 0 1 0 6 0 a3 3 0 1 0 -6 0",
+    ],
+  },
+  vault: {
+    width: 160,
+    height: 160,
+    outlines: [
+      "M12 10 H148 V142 H12 Z",
+      "M26 142 V152 H48 V142 M112 142 V152 H134 V142",
+      "M54 76 a28 28 0 1 0 56 0 a28 28 0 1 0 -56 0",
+      "M20 38 H30 V56 H20 Z M20 96 H30 V114 H20 Z",
+    ],
+    details: [
+      "M25 38 V22 H136 V130 H25 V114 M25 56 V96",
+      "M73 76 a9 9 0 1 0 18 0 a9 9 0 1 0 -18 0",
+      "M82 67 V53 M82 85 V99 M73 76 H59 M91 76 H105 M124 62 V90",
     ],
   },
   cartridge: {

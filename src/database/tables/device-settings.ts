@@ -4,6 +4,9 @@ import type { DeviceSettings } from "../../types/records";
 const DEFAULT_SETTINGS: DeviceSettings = {
   isAppLockOn: false,
   areScanlinesOn: true,
+  areDiagnosticsOn: true,
+  transferFileSavedAt: null,
+  copyNoticeDismissedAt: null,
 };
 
 export const getDeviceSettings = async (sql: SqlExecutor): Promise<DeviceSettings> => {

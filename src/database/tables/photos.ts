@@ -17,9 +17,30 @@ export const listOwnedPhotos = (sql: SqlExecutor, ownerId: string): Promise<Phot
 export const listPhotoPaths = (sql: SqlExecutor): Promise<StoragePath[]> =>
   selectColumn(sql, "SELECT localPath FROM photos WHERE deletedAt IS NULL");
 
-/** Does nothing when the photo is known already, removed or not. */
-export const insertPhoto = (sql: SqlExecutor, photo: PhotoFields & PhotoOwner): Promise<void> =>
-  sql.execute(`${buildInsert("photos", photo)} ON CONFLICT (id) DO NOTHING`, toParameters(photo));
+/** Includes removed photos. */
+export const listAllPhotos = (sql: SqlExecutor): Promise<Photo[]> =>
+  sql.selectRows("SELECT * FROM photos");
+
+/** Inserts an unknown photo. A known one can become removed, but never present again. */
+export const mergePhoto = (sql: SqlExecutor, photo: Photo): Promise<void> =>
+  sql.execute(
+    `${buildInsert("photos", photo)}
+     ON CONFLICT (id) DO UPDATE SET deletedAt = coalesce(deletedAt, excluded.deletedAt)`,
+    toParameters(photo),
+  );
+
+const OWNER_DELETED_AT = `coalesce(
+  (SELECT deletedAt FROM sessions WHERE id = photos.sessionId),
+  (SELECT deletedAt FROM firearms WHERE id = photos.firearmId))`;
+
+/** Removes the photos of deleted sessions and firearms, and resolves with their paths. */
+export const markOrphanedPhotosDeleted = (sql: SqlExecutor): Promise<StoragePath[]> =>
+  selectColumn(
+    sql,
+    `UPDATE photos SET deletedAt = ${OWNER_DELETED_AT}
+     WHERE deletedAt IS NULL AND ${OWNER_DELETED_AT} IS NOT NULL
+     RETURNING localPath`,
+  );
 
 /** Resolves with the paths of the removed photos, whose files can go after the commit. */
 export const markPhotosDeleted = (

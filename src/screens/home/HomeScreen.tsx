@@ -15,6 +15,7 @@ import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { useServices } from "../../hooks/use-services";
 import { formatCount, pluralize } from "../../utils/format-number";
 
+import { BackupNotice } from "./BackupNotice";
 import { DueSection } from "./DueSection";
 import { LastSessionSection } from "./LastSessionSection";
 import { LowStockSection } from "./LowStockSection";
@@ -59,6 +60,7 @@ export const HomeScreen = () => {
   return (
     <TabScreen title={TITLE} hasCursor actions={actions}>
       <ScrollView {...PAGE_SCROLL_PROPS}>
+        <BackupNotice />
         {!isEmpty && (
           <View className="mb-3.5">
             <Panel>

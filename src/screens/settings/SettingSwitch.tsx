@@ -3,7 +3,7 @@ import { runAction } from "../../hooks/run-action";
 import { useDeviceSetting } from "../../hooks/use-device-setting";
 import { useServices } from "../../hooks/use-services";
 
-type Props = { name: "areScanlinesOn"; label: string; detail: string };
+type Props = { name: "areScanlinesOn" | "areDiagnosticsOn"; label: string; detail: string };
 
 export const SettingSwitch = ({ name, label, detail }: Props) => {
   const { settings } = useServices();

@@ -13,6 +13,7 @@ import { APP_VERSION } from "../../utils/app-version";
 
 import { AppLockRow } from "./AppLockRow";
 import { CurrencyRow } from "./CurrencyRow";
+import { DataRows } from "./DataRows";
 import { DeleteAllButton } from "./DeleteAllButton";
 import { NotificationRow } from "./NotificationRow";
 import { PlanPanel } from "./PlanPanel";
@@ -22,6 +23,9 @@ export const SettingsScreen = ({ navigation }: StackProps<"Settings">) => (
   <StackScreen title="Settings">
     <ScrollView {...PAGE_SCROLL_PROPS}>
       <PlanPanel />
+
+      <SectionHeader title="Your records" className="mt-5" />
+      <DataRows />
 
       <SectionHeader title="This phone" className="mt-5" />
       <NotificationRow />

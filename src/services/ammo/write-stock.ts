@@ -8,7 +8,8 @@ import { findAmmoLot, findFirstReceiptId, upsertAmmoLot } from "../../database/t
 import { normalizeCaliber } from "../../domain/caliber";
 import { assertNotInFuture } from "../../domain/date-rules";
 import { exceedsStock } from "../../domain/inventory";
-import type { CryptoAdapter, SqlExecutor } from "../../types/adapters";
+import type { SqlExecutor } from "../../types/adapters";
+import type { CryptoAdapter } from "../../types/crypto";
 import type { DateString, Timestamp } from "../../types/records";
 import type { AmmoLotWithStock } from "../../types/views";
 import { parseDateString, toDateString } from "../../utils/dates";

@@ -1,8 +1,8 @@
 import type { RecordWrite } from "../../database/record-writes";
 import {
-  insertPhoto,
   listPhotoPaths,
   markPhotosDeleted,
+  mergePhoto,
   type PhotoOwner,
 } from "../../database/tables/photos";
 import type { SqlExecutor } from "../../types/adapters";
@@ -18,7 +18,13 @@ export const writePhotos = async (
   photos: PhotoFields[],
 ): Promise<StoragePath[]> => {
   for (const photo of photos) {
-    await insertPhoto(sql, { ...photo, sessionId: null, firearmId: null, [ownerColumn]: id });
+    await mergePhoto(sql, {
+      ...photo,
+      deletedAt: null,
+      sessionId: null,
+      firearmId: null,
+      [ownerColumn]: id,
+    });
   }
   return markPhotosDeleted(sql, id, now, photos);
 };

@@ -4,7 +4,8 @@ import { replaceSessionLines } from "../../database/tables/session-lines";
 import { findSession, markSessionDeleted, upsertSession } from "../../database/tables/sessions";
 import { assertSessionStartAllowed } from "../../domain/date-rules";
 import { getStockDeltas } from "../../domain/inventory";
-import type { CryptoAdapter, SqlExecutor } from "../../types/adapters";
+import type { SqlExecutor } from "../../types/adapters";
+import type { CryptoAdapter } from "../../types/crypto";
 import type { SessionInput } from "../../validation/session-form";
 
 import { validateLines } from "./validate-lines";

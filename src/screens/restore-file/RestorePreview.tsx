@@ -1,0 +1,77 @@
+import { useNavigation } from "@react-navigation/native";
+import { ScrollView } from "react-native";
+
+import {
+  Button,
+  PAGE_SCROLL_PROPS,
+  ProgressPanel,
+  PromptPanel,
+  PropertyList,
+  StackScreen,
+} from "../../components";
+import { FreeLimitError, LIMIT_LABELS } from "../../domain/free-limits";
+import { useExclusiveAction } from "../../hooks/use-exclusive-action";
+import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
+import { useServices } from "../../hooks/use-services";
+import { useTaskProgress } from "../../hooks/use-task-progress";
+import { isPresentPhoto } from "../../services/transfer/file-format";
+import type { UnlockedFile } from "../../services/transfer/read-transfer-file";
+import { formatDate } from "../../utils/format-date";
+import { formatCount } from "../../utils/format-number";
+
+type Props = { file: UnlockedFile };
+
+export const RestorePreview = ({ file }: Props) => {
+  const navigation = useNavigation();
+  const { transfer } = useServices();
+  const leaveWithToast = useLeaveWithToast();
+  const { progress, trackTask, cancelTask } = useTaskProgress();
+  const { isRunning, runExclusively } = useExclusiveAction();
+  const { savedAt, counts, photos } = file.manifest;
+
+  const restoreFile = async () => {
+    try {
+      await trackTask((control) => transfer.restoreFile(file, control));
+      leaveWithToast("Restored. Your log has everything in the file.");
+    } catch (error) {
+      if (!(error instanceof FreeLimitError)) {
+        throw error;
+      }
+      navigation.navigate("Upgrade", { reason: error.limit });
+    }
+  };
+
+  return (
+    <StackScreen
+      title="Restore"
+      actions={
+        <>
+          {progress && <ProgressPanel {...progress} onCancel={cancelTask} />}
+          <Button
+            label={isRunning ? "Restoring…" : "Merge into my log"}
+            isDisabled={isRunning}
+            onPress={() => runExclusively(restoreFile)}
+            className="grow"
+          />
+        </>
+      }
+    >
+      <ScrollView {...PAGE_SCROLL_PROPS}>
+        <PromptPanel
+          artwork="vault"
+          title={`Saved ${formatDate(savedAt)}`}
+          message="Where a record is both here and in the file, the newer version is kept."
+        />
+        <PropertyList
+          title="In this file"
+          valuesByLabel={{
+            [LIMIT_LABELS.firearms]: formatCount(counts.firearms),
+            [LIMIT_LABELS.lots]: formatCount(counts.lots),
+            [LIMIT_LABELS.entries]: formatCount(counts.entries),
+            Photos: formatCount(photos.filter(isPresentPhoto).length),
+          }}
+        />
+      </ScrollView>
+    </StackScreen>
+  );
+};
