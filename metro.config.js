@@ -1,9 +1,5 @@
 const { getDefaultConfig } = require("expo/metro-config");
-const { withNativeWind } = require("nativewind/metro");
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: "./global.css",
-  configPath: "./tailwind.config.ts",
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+const { applySharedSettings } = require("./metro.shared");
+
+module.exports = applySharedSettings(getDefaultConfig(__dirname));

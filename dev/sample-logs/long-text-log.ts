@@ -1,6 +1,6 @@
 import type { Services } from "../../src/services/services";
 
-import { saveAmmoLot, saveFirearm, saveSession } from "./factories";
+import { saveAmmoLot, saveFirearm, saveReminder, saveSession } from "./factories";
 
 const CALIBER = "6.5x55mm Swedish Mauser Ackley Improved, tight neck";
 const NOTES = "Česká zbrojovka parts, fitted in Plzeň. Bedded, lapped and recrowned. "
@@ -24,8 +24,16 @@ export const writeLongTextLog = async (services: Services): Promise<void> => {
     brand: "Norma Precision Åmotfors Custom Shop",
     load: "Golden Target hollow point boat tail, moly coated",
     grain: 130,
+    totalCost: 189_000_000,
+    lowStockThreshold: 1_000_000,
     quantity: 1_000_000,
     notes: NOTES,
+  });
+  await saveReminder(services, {
+    firearmId: firearm.id,
+    title: "Strip the bolt, remove copper fouling and check the action screws",
+    everyRounds: 1_000,
+    everyDays: 3_650,
   });
   await saveSession(services, {
     location: "Northern Counties Long Range Rifle and Pistol Association, upper firing point",

@@ -48,7 +48,7 @@ const MonthGrid = ({ value, maximumDate, onChange }: InlineDatePickerProps) => {
               onPress={() =>
                 onChange(set(day, { hours: value.getHours(), minutes: value.getMinutes() }))
               }
-              className={`h-11 items-center justify-center ${isSelected ? "bg-primary" : ""} ${isDisabled ? "opacity-30" : ""}`}
+              className={`h-14 items-center justify-center ${isSelected ? "bg-primary" : ""} ${isDisabled ? "opacity-30" : ""}`}
               style={{ width: `${DAY_WIDTH_PERCENT}%` }}
             >
               <AppText color={isSelected ? "background" : "foreground"}>{day.getDate()}</AppText>

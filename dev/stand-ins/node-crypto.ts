@@ -6,6 +6,25 @@ const ALGORITHM = "aes-256-gcm";
 const NONCE_LENGTH = 12;
 const TAG_LENGTH = 16;
 
+const encryptBytes = (
+  key: Uint8Array,
+  plaintext: Uint8Array,
+  associatedData: Uint8Array,
+): Buffer => {
+  const nonce = randomBytes(NONCE_LENGTH);
+  const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(associatedData);
+  return Buffer.concat([nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
+};
+
+const decryptBytes = (key: Uint8Array, sealed: Uint8Array, associatedData: Uint8Array): Buffer => {
+  const nonce = sealed.subarray(0, NONCE_LENGTH);
+  const ciphertext = sealed.subarray(NONCE_LENGTH, -TAG_LENGTH);
+  const decipher = createDecipheriv(ALGORITHM, key, nonce, { authTagLength: TAG_LENGTH })
+    .setAAD(associatedData)
+    .setAuthTag(sealed.subarray(-TAG_LENGTH));
+  return Buffer.concat([decipher.update(ciphertext), decipher.final()]);
+};
+
 export const nodeCrypto: CryptoAdapter = {
   createUuid: () => randomUUID(),
 
@@ -24,25 +43,13 @@ export const nodeCrypto: CryptoAdapter = {
     ),
 
   createCipher: async (key) => ({
-    encrypt: async (plaintext, associatedData) => {
-      const nonce = randomBytes(NONCE_LENGTH);
-      const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(associatedData);
-      return new Uint8Array(
-        Buffer.concat([nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]),
-      );
-    },
+    encrypt: async (plaintext, associatedData) =>
+      new Uint8Array(encryptBytes(key, plaintext, associatedData)),
+    encryptToBase64: async (plaintext, associatedData) =>
+      encryptBytes(key, plaintext, associatedData).toString("base64"),
     decrypt: async (sealed, associatedData) => {
-      const decipher = createDecipheriv(ALGORITHM, key, sealed.subarray(0, NONCE_LENGTH), {
-        authTagLength: TAG_LENGTH,
-      })
-        .setAAD(associatedData)
-        .setAuthTag(sealed.subarray(-TAG_LENGTH));
-      return new Uint8Array(
-        Buffer.concat([
-          decipher.update(sealed.subarray(NONCE_LENGTH, -TAG_LENGTH)),
-          decipher.final(),
-        ]),
-      );
+      const sealedBytes = typeof sealed === "string" ? Buffer.from(sealed, "base64") : sealed;
+      return new Uint8Array(decryptBytes(key, sealedBytes, associatedData));
     },
   }),
 };

@@ -34,6 +34,8 @@ export const expoCrypto: CryptoAdapter = {
     return {
       encrypt: async (plaintext, additionalData) =>
         (await aesEncryptAsync(plaintext, key, { additionalData })).combined(),
+      encryptToBase64: async (plaintext, additionalData) =>
+        (await aesEncryptAsync(plaintext, key, { additionalData })).combined("base64"),
       decrypt: async (sealed, additionalData) =>
         aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData }),
     };

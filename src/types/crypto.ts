@@ -11,8 +11,10 @@ export type Argon2idRequest = {
 /** AES-256-GCM. Sealed bytes are a fresh 12-byte nonce, the ciphertext and a 16-byte tag. */
 export type Cipher = {
   encrypt: (plaintext: Uint8Array, associatedData: Uint8Array) => Promise<Uint8Array>;
-  /** Rejects when authentication fails. */
-  decrypt: (sealed: Uint8Array, associatedData: Uint8Array) => Promise<Uint8Array>;
+  /** Encoding natively is several times faster than in an interpreter. */
+  encryptToBase64: (plaintext: Uint8Array, associatedData: Uint8Array) => Promise<string>;
+  /** A string is base64. Rejects when authentication fails. */
+  decrypt: (sealed: Uint8Array | string, associatedData: Uint8Array) => Promise<Uint8Array>;
 };
 
 export type CryptoAdapter = {

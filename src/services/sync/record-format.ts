@@ -1,12 +1,6 @@
 import type { Cipher } from "../../types/crypto";
 import type { UploadedRecord } from "../../types/sync-api";
-import {
-  decodeBase64,
-  decodeJson,
-  encodeBase64,
-  encodeJson,
-  encodeUtf8,
-} from "../../utils/encoding";
+import { decodeJson, encodeJson, encodeUtf8 } from "../../utils/encoding";
 import { UserFacingError } from "../../utils/errors";
 import {
   type PortableRecord,
@@ -52,24 +46,11 @@ export const encryptRecord = async (
 ): Promise<UploadedRecord> => {
   const { id: recordId, updatedAt, deletedAt } = record.data;
   const header = { recordId, updatedAt, deleted: deletedAt !== null };
-  const sealed = await cipher.encrypt(
+  const ciphertext = await cipher.encryptToBase64(
     encodeJson(toEnvelope(record)),
     getAssociatedData(vaultId, header),
   );
-  return { ...header, ciphertext: encodeBase64(sealed) };
-};
-
-/** Resolves with null when `ciphertext` is not base64 or fails authentication. */
-const decryptBase64 = async (
-  cipher: Cipher,
-  ciphertext: string,
-  associatedData: Uint8Array,
-): Promise<Uint8Array | null> => {
-  try {
-    return await cipher.decrypt(decodeBase64(ciphertext), associatedData);
-  } catch {
-    return null;
-  }
+  return { ...header, ciphertext };
 };
 
 /** Resolves with null when the record fails authentication. */
@@ -77,25 +58,23 @@ export const decryptRecord = async (
   { vaultId, cipher }: VaultCipher,
   record: UploadedRecord,
 ): Promise<PortableRecord | null> => {
-  const plaintext = await decryptBase64(
-    cipher,
-    record.ciphertext,
-    getAssociatedData(vaultId, record),
-  );
+  const plaintext = await cipher
+    .decrypt(record.ciphertext, getAssociatedData(vaultId, record))
+    .catch(() => null);
   return plaintext && parseEnvelope(decodeJson(plaintext) as RecordEnvelope);
 };
 
 const getJoinTokenData = (vaultId: string): Uint8Array =>
   encodeUtf8([FORMAT_VERSION, vaultId, "joinToken"].join("|"));
 
-export const encryptJoinToken = async (
+export const encryptJoinToken = (
   { vaultId, cipher }: VaultCipher,
   joinToken: Uint8Array,
-): Promise<string> => encodeBase64(await cipher.encrypt(joinToken, getJoinTokenData(vaultId)));
+): Promise<string> => cipher.encryptToBase64(joinToken, getJoinTokenData(vaultId));
 
 /** Resolves with null when the key is wrong. */
 export const decryptJoinToken = (
   { vaultId, cipher }: VaultCipher,
   encryptedJoinToken: string,
 ): Promise<Uint8Array | null> =>
-  decryptBase64(cipher, encryptedJoinToken, getJoinTokenData(vaultId));
+  cipher.decrypt(encryptedJoinToken, getJoinTokenData(vaultId)).catch(() => null);

@@ -1,7 +1,8 @@
 import { expect, test as base } from "@playwright/test";
 
+import { createCapture } from "./capture";
+
 const LAUNCH_TIMEOUT_MS = 90_000;
-const TRANSITION_MS = 450;
 
 /** Operates the preview by roles and labels, as a screen reader user would. */
 export const createAppDriver = (page) => {
@@ -65,16 +66,6 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 
-  capture: async ({ page }, provideFixture) => {
-    const devTools = await page.context().newCDPSession(page);
-    await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 47, bottom: 20 } });
-
-    await provideFixture(async (name) => {
-      await page.waitForTimeout(TRANSITION_MS);
-      await page.screenshot({
-        path: `screenshots/${name}.png`,
-        style: ".__expo_fast_refresh { display: none }",
-      });
-    });
-  },
+  capture: async ({ page }, provideFixture, { project }) =>
+    provideFixture(await createCapture(page, project.metadata)),
 });

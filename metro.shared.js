@@ -1,0 +1,18 @@
+const path = require("node:path");
+
+const { withNativeWind } = require("nativewind/metro");
+
+/** The bundler settings that the production and development entries share. */
+exports.applySharedSettings = (config) => {
+  // A module is then evaluated on first use, which keeps catalogues and export code out of launch.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+
+  return withNativeWind(config, {
+    input: path.join(__dirname, "global.css"),
+    configPath: path.join(__dirname, "tailwind.config.ts"),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};
