@@ -12,4 +12,5 @@ config.watchFolders = [path.resolve(__dirname, "..")];
 // SQLite and Skia run as WebAssembly in the browser preview.
 config.resolver.assetExts.push("wasm");
 
-module.exports = applySharedSettings(config);
+// In the browser, Skia depends on a side effect of an import whose value it never reads.
+module.exports = applySharedSettings(config, { nonInlinedRequires: ["../specs/NativeSkiaModule"] });

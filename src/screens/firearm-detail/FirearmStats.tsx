@@ -15,15 +15,17 @@ export const FirearmStats = ({ detail: { firearm, lastCleaning, reminders } }: P
 
   return (
     <StatRow className="mt-3.5">
-      <Stat value={formatCount(firearm.totalRounds)} label="Total rounds" />
+      <Stat value={formatCount(firearm.totalRounds)} label="Total rounds" hasLongLabel />
       <Stat
         value={lastCleaning ? formatCount(lastCleaning.roundsSince) : UNKNOWN_VALUE}
         label="Since cleaning"
+        hasLongLabel
         color={dueCleaning ? REMINDER_COLORS[dueCleaning.state] : "foreground"}
       />
       <Stat
         value={lastCleaning ? formatCompactDate(lastCleaning.date, now) : UNKNOWN_VALUE}
         label="Last cleaned"
+        hasLongLabel
         color="foreground"
       />
     </StatRow>
