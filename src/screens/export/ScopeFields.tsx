@@ -1,0 +1,83 @@
+import { useEffect } from "react";
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+
+import {
+  DateField,
+  InlineMessage,
+  RadioField,
+  requestFirearm,
+  SelectField,
+} from "../../components";
+import { getFirearmName } from "../../domain/firearm";
+import type { Firearm } from "../../types/records";
+
+import type { ExportFormProps } from "./export-form-props";
+
+type Props = ExportFormProps & { firearms: Firearm[]; isEmpty: boolean };
+
+const DateRangeFields = ({ form, isEmpty }: Omit<Props, "firearms">) => {
+  const [startDate, endDate] = useWatch({
+    control: form.control,
+    name: ["scope.startDate", "scope.endDate"],
+  });
+
+  // The error sits under the end date, but a change to either date causes or clears it.
+  useEffect(() => {
+    void form.trigger("scope.endDate");
+  }, [form, startDate, endDate]);
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-4">
+        <View className="min-w-[172px] flex-1">
+          <DateField form={form} name="scope.startDate" label="First day" />
+        </View>
+        <View className="min-w-[172px] flex-1">
+          <DateField form={form} name="scope.endDate" label="Last day" />
+        </View>
+      </View>
+      {isEmpty && (
+        <InlineMessage
+          tone="warning"
+          text="Nothing was recorded on these dates. Try a wider range."
+        />
+      )}
+    </View>
+  );
+};
+
+export const ScopeFields = ({ form, firearms, isEmpty }: Props) => {
+  const kind = useWatch({ control: form.control, name: "scope.kind" });
+
+  const formatFirearm = (firearmId: string): string | null => {
+    const firearm = firearms.find(({ id }) => id === firearmId);
+    return firearm ? getFirearmName(firearm) : null;
+  };
+
+  return (
+    <>
+      <RadioField
+        form={form}
+        name="scope.kind"
+        label="What to export"
+        labelsByValue={{
+          all: "All",
+          ...(firearms.length > 0 && { firearm: "Firearm" }),
+          dateRange: "Dates",
+        }}
+      />
+      {kind === "firearm" && (
+        <SelectField
+          form={form}
+          name="scope.firearmId"
+          label="Firearm"
+          placeholder="Choose"
+          formatValue={formatFirearm}
+          requestValue={(firearmId) => requestFirearm(firearms, firearmId)}
+        />
+      )}
+      {kind === "dateRange" && <DateRangeFields form={form} isEmpty={isEmpty} />}
+    </>
+  );
+};
