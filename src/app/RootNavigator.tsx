@@ -9,8 +9,10 @@ import { CameraScreen } from "../screens/camera/CameraScreen";
 import { CreateVaultScreen } from "../screens/create-vault/CreateVaultScreen";
 import { DispositionFormScreen } from "../screens/disposition-form/DispositionFormScreen";
 import { DueListScreen } from "../screens/due-list/DueListScreen";
+import { ExportScreen } from "../screens/export/ExportScreen";
 import { FirearmDetailScreen } from "../screens/firearm-detail/FirearmDetailScreen";
 import { FirearmFormScreen } from "../screens/firearm-form/FirearmFormScreen";
+import { ImportScreen } from "../screens/import/ImportScreen";
 import { JoinVaultScreen } from "../screens/join-vault/JoinVaultScreen";
 import { LicensesScreen } from "../screens/licenses/LicensesScreen";
 import { MaintenanceFormScreen } from "../screens/maintenance-form/MaintenanceFormScreen";
@@ -75,6 +77,8 @@ export const RootNavigator = () => (
       <Stack.Screen name="Transfer" component={TransferScreen} />
       <Stack.Screen name="SaveFile" component={SaveFileScreen} />
       <Stack.Screen name="RestoreFile" component={RestoreFileScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
     </Stack.Navigator>
   </NavigationContainer>
 );

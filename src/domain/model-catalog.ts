@@ -1,6 +1,12 @@
 import models from "../../assets/catalogs/models.json";
 import type { FirearmType } from "../types/records";
-import { compactText, foldText, removePunctuation, splitAtPunctuation } from "../utils/search-text";
+import {
+  compactText,
+  foldText,
+  removePunctuation,
+  splitAtPunctuation,
+  splitWords,
+} from "../utils/search-text";
 
 export type CatalogModel = {
   id: string;
@@ -94,4 +100,19 @@ export const searchModels = (query: string, limit: number): CatalogModel[] => {
   const matchers = createMatchers(queryTokens, isIncomplete);
   const matches = matchers.flatMap((matcher) => getSearchIndex().filter(matcher));
   return [...new Set(matches)].slice(0, limit).map(({ catalogModel }) => catalogModel);
+};
+
+let modelsByName: Map<string, CatalogModel> | undefined;
+
+/** Matches the whole name, whatever its spelling: "S&W" "Model 686", or "Glock" "G19". */
+export const findModel = (make: string, model: string): CatalogModel | undefined => {
+  modelsByName ??= new Map(
+    getSearchIndex().flatMap(({ catalogModel, names }) =>
+      listMakeSpellings(catalogModel).flatMap((spelling) =>
+        splitWords(names).map((name) => [`${spelling} ${name}`, catalogModel] as const),
+      ),
+    ),
+  );
+  const makeSpelling = compactText(make.replace(/\band\b/i, ""));
+  return modelsByName.get(`${makeSpelling} ${compactText(removeModelPrefix(model))}`);
 };

@@ -1,11 +1,14 @@
 import { useRef, useState } from "react";
 
-import { runAction } from "./run-action";
+import type { runAction } from "./run-action";
+import { useToastStore } from "./toast-store";
+import { useShowFailure } from "./use-show-failure";
 
 type ExclusiveAction = { isRunning: boolean; runExclusively: typeof runAction };
 
 /** Like `runAction`, but ignores a call while an earlier one is still running. */
 export const useExclusiveAction = (): ExclusiveAction => {
+  const showFailure = useShowFailure();
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before the render that disables its button.
   const isRunningRef = useRef(false);
@@ -18,11 +21,14 @@ export const useExclusiveAction = (): ExclusiveAction => {
   return {
     isRunning,
     runExclusively: async (action, failureMessage) => {
-      if (!isRunningRef.current) {
-        markRunning(true);
-        await runAction(action, failureMessage);
-        markRunning(false);
+      if (isRunningRef.current) {
+        return;
       }
+      markRunning(true);
+      // The error of an earlier attempt would read as this one's.
+      useToastStore.setState({ toast: null });
+      await action().catch((error: unknown) => showFailure(error, failureMessage));
+      markRunning(false);
     },
   };
 };

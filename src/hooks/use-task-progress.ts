@@ -1,35 +1,43 @@
 import { useEffect, useRef, useState } from "react";
 
-import type { Progress, TaskControl } from "../types/progress";
+import type { Progress, ProgressListener } from "../types/progress";
+import { UserFacingError } from "../utils/errors";
 
 type TaskProgress = {
   /** Null while no task is running. */
   progress: Progress | null;
-  trackTask: <Result>(task: (control: TaskControl) => Promise<Result>) => Promise<Result>;
+  trackTask: <Result>(task: (onProgress: ProgressListener) => Promise<Result>) => Promise<Result>;
   cancelTask: () => void;
 };
 
-/** Leaving the screen cancels the running task. */
+/** After `cancelTask`, or after leaving the screen, the task stops at its next progress report. */
 export const useTaskProgress = (): TaskProgress => {
   const [progress, setProgress] = useState<Progress | null>(null);
-  const controllerRef = useRef<AbortController>(null);
+  const isCancelledRef = useRef(false);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  const cancelTask = (): void => {
+    isCancelledRef.current = true;
+  };
+  useEffect(() => cancelTask, []);
 
   const trackTask: TaskProgress["trackTask"] = (task) => {
-    controllerRef.current = new AbortController();
+    isCancelledRef.current = false;
     let shownProgress: Progress | undefined;
-    // Key derivation reports thousands of steps, so only whole percents render.
+
     const onProgress = (next: Progress): void => {
+      if (isCancelledRef.current) {
+        throw new UserFacingError(`The task was cancelled at ratio=${next.ratio}`, {
+          userMessage: "Cancelled. Nothing was changed.",
+        });
+      }
+      // Key derivation reports thousands of steps, so only whole percents render.
       if (next.label !== shownProgress?.label || next.ratio - shownProgress.ratio >= 0.01) {
         shownProgress = next;
         setProgress(next);
       }
     };
-    return task({ onProgress, signal: controllerRef.current.signal }).finally(() =>
-      setProgress(null),
-    );
+    return task(onProgress).finally(() => setProgress(null));
   };
 
-  return { progress, trackTask, cancelTask: () => controllerRef.current?.abort() };
+  return { progress, trackTask, cancelTask };
 };

@@ -4,8 +4,10 @@ import type { Adapters } from "../types/adapters";
 import { createAmmoService } from "./ammo/ammo-service";
 import { createStockService } from "./ammo/stock-service";
 import { clearSecrets, eraseDeviceData } from "./erase-device-data";
+import { createExportService } from "./export/export-service";
 import { createFirearmService } from "./firearms/firearm-service";
 import { createHomeService } from "./home/home-service";
+import { createImportService } from "./import/import-service";
 import { createMaintenanceService } from "./maintenance/maintenance-service";
 import { createNotificationService } from "./notifications/notification-service";
 import { createPhotoService } from "./photos/photo-service";
@@ -42,6 +44,8 @@ const createServices = async (adapters: Adapters, database: Database) => {
     photos: createPhotoService(context),
     sync,
     transfer: createTransferService(context),
+    exports: createExportService(context),
+    csvImport: createImportService(context),
     stop: database.close,
 
     /** The services are stopped afterwards, even when this rejects. */

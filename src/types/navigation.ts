@@ -42,6 +42,8 @@ export type StackParams = {
   Transfer: undefined;
   SaveFile: undefined;
   RestoreFile: { fileName: string };
+  Export: undefined;
+  Import: undefined;
   Privacy: undefined;
   Licenses: undefined;
   Upgrade: { reason?: UpgradeReason };

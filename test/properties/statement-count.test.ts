@@ -10,6 +10,7 @@ const SCREEN_LOADS = {
   "Ammo Detail": ({ ammo }, log) => ammo.loadAmmoDetail(log.ammoLots[0].id, 1_000),
   "Sessions list": ({ sessions }) => sessions.loadSessionList(1_000),
   "Session form": ({ sessions }, log) => sessions.loadSessionForm(log.sessions[0].id),
+  Export: (services) => services.exports.loadExportForm(),
 };
 
 const createStatementCounter = async (scale) => {

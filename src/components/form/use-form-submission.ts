@@ -2,10 +2,9 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { type FieldPath, type FieldValues, useFormState } from "react-hook-form";
 
-import { FreeLimitError } from "../../domain/free-limits";
-import { showToast } from "../../hooks/toast-store";
 import { type Form, SERVICE_ERROR_TYPE } from "../../hooks/use-schema-form";
-import { getUserMessage, UserFacingError } from "../../utils/errors";
+import { useShowFailure } from "../../hooks/use-show-failure";
+import { UserFacingError } from "../../utils/errors";
 import { requestConfirmation } from "../dialog/request-confirmation";
 
 export type SubmissionOptions<Values extends FieldValues, Input, Result> = {
@@ -38,6 +37,7 @@ export const useFormSubmission = <Values extends FieldValues, Input, Result>({
   onSaved,
 }: SubmissionOptions<Values, Input, Result>): Submission => {
   const navigation = useNavigation();
+  const showFailure = useShowFailure();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   // A ref, because a second tap and the navigation in onSaved both come before the next render.
   const phaseRef = useRef<"editing" | "saving" | "finished">("editing");
@@ -53,10 +53,8 @@ export const useFormSubmission = <Values extends FieldValues, Input, Result>({
     phaseRef.current = "finished";
   };
 
-  const showFailure = (error: unknown): void => {
-    if (error instanceof FreeLimitError) {
-      navigation.navigate("Upgrade", { reason: error.limit });
-    } else if (error instanceof UserFacingError && error.field) {
+  const showSaveError = (error: unknown): void => {
+    if (error instanceof UserFacingError && error.field) {
       const name = error.field as FieldPath<Values>;
       form.setError(
         name,
@@ -64,10 +62,7 @@ export const useFormSubmission = <Values extends FieldValues, Input, Result>({
         { shouldFocus: true },
       );
     } else {
-      showToast(
-        getUserMessage(error, "Couldn't save. Your entry is still here, so try again."),
-        "error",
-      );
+      showFailure(error, "Couldn't save. Your entry is still here, so try again.");
     }
   };
 
@@ -82,7 +77,7 @@ export const useFormSubmission = <Values extends FieldValues, Input, Result>({
       onSaved(result, input);
     } catch (error) {
       phaseRef.current = "editing";
-      showFailure(error);
+      showSaveError(error);
     }
   };
 

@@ -4,12 +4,24 @@ import { Pressable, View } from "react-native";
 import { AppText } from "../app-text/AppText";
 import { Icon } from "../icon/Icon";
 
-type Props = { label: string; detail?: string; onPress: () => void; children?: ReactNode };
+type Props = {
+  label: string;
+  detail?: string;
+  accessibilityLabel?: string;
+  onPress: () => void;
+  children?: ReactNode;
+};
 
-export const LinkRow = ({ label, detail, onPress, children }: Props) => (
+export const LinkRow = ({
+  label,
+  detail,
+  accessibilityLabel = detail ? `${label}, ${detail}` : label,
+  onPress,
+  children,
+}: Props) => (
   <Pressable
     role="button"
-    aria-label={detail ? `${label}, ${detail}` : label}
+    aria-label={accessibilityLabel}
     onPress={() => onPress()}
     className="min-h-12 flex-row items-center gap-2 py-2 active:bg-divider"
   >

@@ -44,13 +44,23 @@ export type ToggleRowProps = {
   role: keyof typeof INDICATORS;
   label: string;
   detail?: string;
+  /** Replaces `detail` for screen readers, which do not read `children`. */
+  accessibilityHint?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   /** Shown between the label and the detail. */
   children?: ReactNode;
 };
 
-export const ToggleRow = ({ role, label, detail, isOn, onChange, children }: ToggleRowProps) => {
+export const ToggleRow = ({
+  role,
+  label,
+  detail,
+  accessibilityHint = detail,
+  isOn,
+  onChange,
+  children,
+}: ToggleRowProps) => {
   const Indicator = INDICATORS[role];
 
   return (
@@ -58,7 +68,7 @@ export const ToggleRow = ({ role, label, detail, isOn, onChange, children }: Tog
       role={role}
       aria-label={label}
       aria-checked={isOn}
-      accessibilityHint={detail}
+      accessibilityHint={accessibilityHint}
       onPress={() => onChange(!isOn)}
       className={`min-h-12 items-center gap-3 py-2 active:bg-divider ${role === "switch" ? "flex-row-reverse" : "flex-row"}`}
     >

@@ -23,6 +23,9 @@ const buildLotQuery = (condition: string): string => `
 export const listAmmoLots = (sql: SqlExecutor): Promise<AmmoLotWithStock[]> =>
   sql.selectRows(buildLotQuery("deletedAt IS NULL"));
 
+export const listLotsIncludingDeleted = (sql: SqlExecutor): Promise<AmmoLotWithStock[]> =>
+  sql.selectRows(buildLotQuery("TRUE"));
+
 export const listLotsWithThreshold = (sql: SqlExecutor): Promise<AmmoLotWithStock[]> =>
   sql.selectRows(buildLotQuery("deletedAt IS NULL AND lowStockThreshold IS NOT NULL"));
 

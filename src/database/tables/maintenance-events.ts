@@ -9,18 +9,18 @@ type EventRow = Omit<MaintenanceEventWithRounds, "skippedReminderIds"> & {
   skippedReminderIds: string;
 };
 
-const VISIBLE_EVENTS = `
+export const VISIBLE_EVENTS = `
   maintenanceEvents AS events
   JOIN firearms ON firearms.id = events.firearmId AND firearms.deletedAt IS NULL
   WHERE events.deletedAt IS NULL`;
 
-const SELECT_EVENTS = `
-  SELECT events.*,
-    startingRounds + (
-      SELECT total(rounds) FROM sessionLines
-      WHERE firearmId = events.firearmId AND sessionStartedAt <= performedAt
-    ) AS roundsAtEvent
-  FROM ${VISIBLE_EVENTS}`;
+export const ROUNDS_AT_EVENT = `
+  startingRounds + (
+    SELECT total(rounds) FROM sessionLines
+    WHERE firearmId = events.firearmId AND sessionStartedAt <= performedAt
+  )`;
+
+const SELECT_EVENTS = `SELECT events.*, ${ROUNDS_AT_EVENT} AS roundsAtEvent FROM ${VISIBLE_EVENTS}`;
 
 const parseRow = (row: EventRow): MaintenanceEventWithRounds => ({
   ...row,

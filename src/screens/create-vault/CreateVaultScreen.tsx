@@ -18,7 +18,7 @@ export const CreateVaultScreen = ({ navigation }: StackProps<"CreateVault">) => 
       savingLabel="Creating…"
       summary={progress && <ProgressPanel {...progress} />}
       onSave={({ passphrase }) =>
-        trackTask(({ onProgress }) => sync.createVault(passphrase, onProgress))
+        trackTask((onProgress) => sync.createVault(passphrase, onProgress))
       }
       onSaved={() => navigation.replace("VaultCode")}
     >

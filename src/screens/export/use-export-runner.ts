@@ -1,10 +1,10 @@
-import { useEffect, useRef, useState } from "react";
-
-import type { Progress } from "../../components";
-import { useToastStore } from "../../hooks/toast-store";
 import { useExclusiveAction } from "../../hooks/use-exclusive-action";
 import { useServices } from "../../hooks/use-services";
+import { useTaskProgress } from "../../hooks/use-task-progress";
 import type { ExportRequest } from "../../types/export";
+import type { Progress, ProgressListener } from "../../types/progress";
+
+const FAILURE_MESSAGE = "Couldn't export. Try again, or choose one firearm or fewer dates.";
 
 type ExportRunner = {
   /** Null while no file is being made. */
@@ -18,45 +18,26 @@ const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(resolv
 export const useExportRunner = (onShared: () => void): ExportRunner => {
   const services = useServices();
   const { runExclusively } = useExclusiveAction();
-  const [progress, setProgress] = useState<Progress | null>(null);
-  const abortControllerRef = useRef<AbortController>(null);
+  const { progress, trackTask } = useTaskProgress();
 
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
-
-  const exportAndShare = async (request: ExportRequest): Promise<void> => {
-    // The error of an earlier attempt would read as this one's.
-    useToastStore.setState({ toast: null });
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-
-    const reportProgress = async (nextProgress: Progress): Promise<void> => {
-      setProgress(nextProgress);
+  const exportAndShare = async (request: ExportRequest, onProgress: ProgressListener) => {
+    // Each step blocks the JavaScript thread, so its label must be drawn first.
+    const showProgress = async (nextProgress: Progress): Promise<void> => {
+      onProgress(nextProgress);
       await waitForFrame();
-      if (signal.aborted) {
-        throw new Error(`Export aborted at ratio=${nextProgress.ratio}`);
-      }
     };
-
-    try {
-      const file = await services.exports.createFile(request, reportProgress);
-      await reportProgress({ label: "Ready to share", ratio: 1 });
-      await services.exports.shareFile(file);
-      onShared();
-    } catch (error) {
-      if (!signal.aborted) {
-        throw error;
-      }
-    } finally {
-      setProgress(null);
-    }
+    const file = await services.exports.createFile(request, showProgress);
+    onProgress({ label: "Ready to share", ratio: 1 });
+    await services.exports.shareFile(file);
+    onShared();
   };
 
   return {
     progress,
     runExport: (request) =>
       runExclusively(
-        () => exportAndShare(request),
-        "Couldn't export. Try again, or choose one firearm or fewer dates.",
+        () => trackTask((onProgress) => exportAndShare(request, onProgress)),
+        FAILURE_MESSAGE,
       ),
   };
 };

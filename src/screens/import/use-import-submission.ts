@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, useState } from "react";
 
 import { requestConfirmation } from "../../components";
-import { FreeLimitError } from "../../domain/free-limits";
 import { showToast } from "../../hooks/toast-store";
 import { useExclusiveAction } from "../../hooks/use-exclusive-action";
 import { useServices } from "../../hooks/use-services";
@@ -56,20 +55,13 @@ export const useImportSubmission = (hasChanges: boolean): ImportSubmission => {
   });
 
   const importRecords = async (preview: ImportPreview, selection: RowSelection): Promise<void> => {
-    try {
-      const addedCount = await csvImport.importRecords(preview, {
-        selection,
-        onProgress: setProgressRatio,
-      });
-      isFinishedRef.current = true;
-      showToast(formatResult(preview, addedCount));
-      navigation.popTo("Tabs", { screen: preview.settings.kind === "lots" ? "Ammo" : "Firearms" });
-    } catch (error) {
-      if (!(error instanceof FreeLimitError)) {
-        throw error;
-      }
-      navigation.navigate("Upgrade", { reason: error.limit });
-    }
+    const addedCount = await csvImport.importRecords(preview, {
+      selection,
+      onProgress: setProgressRatio,
+    });
+    isFinishedRef.current = true;
+    showToast(formatResult(preview, addedCount));
+    navigation.popTo("Tabs", { screen: preview.settings.kind === "lots" ? "Ammo" : "Firearms" });
   };
 
   return {

@@ -25,7 +25,7 @@ export const JoinVaultScreen = () => {
       saveLabel="Join vault"
       savingLabel="Joining…"
       summary={progress && <ProgressPanel {...progress} />}
-      onSave={(input) => trackTask(({ onProgress }) => sync.joinVault(input, onProgress))}
+      onSave={(input) => trackTask((onProgress) => sync.joinVault(input, onProgress))}
       onSaved={() => leaveWithToast("You joined the vault.")}
     >
       <TextField

@@ -28,7 +28,7 @@ export const RestoreFileScreen = ({ route: { params } }: StackProps<"RestoreFile
       savingLabel="Opening…"
       summary={progress && <ProgressPanel {...progress} onCancel={cancelTask} />}
       onSave={({ passphrase }) =>
-        trackTask((control) => transfer.unlockPickedFile(passphrase, control))
+        trackTask((onProgress) => transfer.unlockPickedFile(passphrase, onProgress))
       }
       onSaved={(unlockedFile) => setFile(unlockedFile)}
     >

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { ScrollView } from "react-native";
 
 import {
@@ -9,7 +8,7 @@ import {
   PropertyList,
   StackScreen,
 } from "../../components";
-import { FreeLimitError, LIMIT_LABELS } from "../../domain/free-limits";
+import { LIMIT_LABELS } from "../../domain/free-limits";
 import { useExclusiveAction } from "../../hooks/use-exclusive-action";
 import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useServices } from "../../hooks/use-services";
@@ -22,7 +21,6 @@ import { formatCount } from "../../utils/format-number";
 type Props = { file: UnlockedFile };
 
 export const RestorePreview = ({ file }: Props) => {
-  const navigation = useNavigation();
   const { transfer } = useServices();
   const leaveWithToast = useLeaveWithToast();
   const { progress, trackTask, cancelTask } = useTaskProgress();
@@ -30,15 +28,8 @@ export const RestorePreview = ({ file }: Props) => {
   const { savedAt, counts, photos } = file.manifest;
 
   const restoreFile = async () => {
-    try {
-      await trackTask((control) => transfer.restoreFile(file, control));
-      leaveWithToast("Restored. Your log has everything in the file.");
-    } catch (error) {
-      if (!(error instanceof FreeLimitError)) {
-        throw error;
-      }
-      navigation.navigate("Upgrade", { reason: error.limit });
-    }
+    await trackTask((onProgress) => transfer.restoreFile(file, onProgress));
+    leaveWithToast("Restored. Your log has everything in the file.");
   };
 
   return (

@@ -23,7 +23,9 @@ export const SaveFileScreen = () => {
       form={form}
       saveLabel="Encrypt and share"
       summary={progress && <ProgressPanel {...progress} onCancel={cancelTask} />}
-      onSave={({ passphrase }) => trackTask((control) => transfer.saveFile(passphrase, control))}
+      onSave={({ passphrase }) =>
+        trackTask((onProgress) => transfer.saveFile(passphrase, onProgress))
+      }
       onSaved={(missingPhotoCount) => leaveWithToast(formatResult(missingPhotoCount))}
     >
       <NewPassphraseFields form={form} />

@@ -14,6 +14,9 @@ export const DataRows = () => {
   const fileSavedAt = useDeviceSetting("transferFileSavedAt");
   const proBadge = !isPro && <Badge tone="muted" label="Pro" />;
 
+  const openExport = () =>
+    isPro ? navigation.navigate("Export") : navigation.navigate("Upgrade", { reason: "export" });
+
   // A paused vault stays reachable without Pro, so that its owner can leave or delete it.
   const openBackup = () =>
     isPro || syncStatus !== "off"
@@ -34,6 +37,16 @@ export const DataRows = () => {
         label="Transfer file"
         detail={fileSavedAt === null ? "None saved yet" : `Last saved ${formatDate(fileSavedAt)}`}
         onPress={() => navigation.navigate("Transfer")}
+      />
+      <Divider />
+      <LinkRow label="Export" detail="A PDF report or CSV files" onPress={openExport}>
+        {proBadge}
+      </LinkRow>
+      <Divider />
+      <LinkRow
+        label="Import a spreadsheet"
+        detail="Firearms or ammunition from a CSV file"
+        onPress={() => navigation.navigate("Import")}
       />
     </>
   );

@@ -55,7 +55,7 @@ export const unlockTransferFile = async (
   { crypto, files }: ServiceContext,
   path: StoragePath,
   passphrase: string,
-  onProgress: ProgressListener,
+  onProgress?: ProgressListener,
 ): Promise<UnlockedFile> => {
   const { salt, entryRanges } = await inspectTransferFile(files, path);
   const cipher = await crypto.createCipher(await deriveKey(crypto, passphrase, salt, onProgress));

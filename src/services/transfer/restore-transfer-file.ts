@@ -13,11 +13,11 @@ import type { UnlockedFile } from "./read-transfer-file";
 
 const readRecords = async (
   { manifest, readEntry }: UnlockedFile,
-  onProgress: ProgressListener,
+  onProgress?: ProgressListener,
 ): Promise<PortableRecord[]> => {
   const records: PortableRecord[] = [];
   for (let batchIndex = 0; batchIndex < manifest.batchCount; batchIndex += 1) {
-    onProgress({ label: "Reading records", ratio: batchIndex / manifest.batchCount });
+    onProgress?.({ label: "Reading records", ratio: batchIndex / manifest.batchCount });
     const envelopes = decodeJson(await readEntry(1 + batchIndex)) as RecordEnvelope[];
     records.push(...envelopes.map(parseEnvelope));
   }
@@ -28,7 +28,7 @@ const readRecords = async (
 export const restoreTransferFile = async (
   context: ServiceContext,
   file: UnlockedFile,
-  onProgress: ProgressListener,
+  onProgress?: ProgressListener,
 ): Promise<void> => {
   const { database, crypto, files, limits } = context;
   const records = await readRecords(file, onProgress);
@@ -42,7 +42,7 @@ export const restoreTransferFile = async (
 
   try {
     for (const [photoIndex, { id, localPath }] of presentPhotos.entries()) {
-      onProgress({ label: "Copying photos", ratio: photoIndex / presentPhotos.length });
+      onProgress?.({ label: "Copying photos", ratio: photoIndex / presentPhotos.length });
       if (!localPhotoIds.has(id)) {
         await files.writeFile(
           localPath,
@@ -51,7 +51,7 @@ export const restoreTransferFile = async (
       }
     }
 
-    onProgress({ label: "Merging", ratio: 1 });
+    onProgress?.({ label: "Merging", ratio: 1 });
     const isLogEmpty = Object.values(await limits.loadUsage()).every((count) => count === 0);
     const write = isLogEmpty ? database.write : limits.writeWithinLimits;
     await write(async (sql) => {

@@ -23,11 +23,11 @@ const saveFile = async (services) => {
 const restoreFile = async (
   { transfer, adapters },
   bytes,
-  { passphrase = PASSPHRASE, control } = {},
+  { passphrase = PASSPHRASE, onProgress } = {},
 ) => {
   adapters.documents.setFileToPick({ name: "log.rangetally", bytes });
   await transfer.pickFile();
-  await transfer.restoreFile(await transfer.unlockPickedFile(passphrase), control);
+  await transfer.restoreFile(await transfer.unlockPickedFile(passphrase), onProgress);
 };
 
 /** A lot of 500, a session of 150 rounds with two photos, and the file that holds them. */
@@ -124,12 +124,13 @@ it("changes nothing when the restore fails midway", async () => {
 
 it("leaves no file when it is cancelled between two photos", async () => {
   const { freshPhone, bytes } = await createSavedLog();
-  const controller = new AbortController();
-  const onProgress = ({ label }) => label === "Copying photos" && controller.abort();
+  const onProgress = ({ label, ratio }) => {
+    if (label === "Copying photos" && ratio > 0) {
+      throw new Error("aborted");
+    }
+  };
 
-  await expect(
-    restoreFile(freshPhone, bytes, { control: { onProgress, signal: controller.signal } }),
-  ).rejects.toThrow("aborted");
+  await expect(restoreFile(freshPhone, bytes, { onProgress })).rejects.toThrow("aborted");
 
   expect(await listPhotoFiles(freshPhone)).toEqual([]);
 });

@@ -2,9 +2,8 @@ import { millisecondsInDay } from "date-fns/constants";
 
 import { getDeviceSettings } from "../../database/tables/device-settings";
 import type { StoragePath } from "../../types/files";
-import type { ProgressListener, TaskControl } from "../../types/progress";
+import type { ProgressListener } from "../../types/progress";
 import { toDateString } from "../../utils/dates";
-import { UserFacingError } from "../../utils/errors";
 import type { ServiceContext } from "../service-context";
 
 import { inspectTransferFile, type UnlockedFile, unlockTransferFile } from "./read-transfer-file";
@@ -15,30 +14,18 @@ const PICKED_FILE_PATH: StoragePath = "temporary/picked.rangetally";
 const NOTICE_MIN_ENTRY_COUNT = 10;
 const NOTICE_INTERVAL_MS = 90 * millisecondsInDay;
 
-/** Every report of progress is a point at which the task can be cancelled. */
-const toCancellingListener =
-  (control?: TaskControl): ProgressListener =>
-  (progress) => {
-    if (control?.signal.aborted) {
-      throw new UserFacingError("The transfer was aborted", {
-        userMessage: "Cancelled. Nothing was changed.",
-      });
-    }
-    control?.onProgress(progress);
-  };
-
 export const createTransferService = (context: ServiceContext) => {
   const { database, clock, documents, files, limits, settings } = context;
 
   return {
     /** Resolves with the number of photos that were left out because their file is missing. */
-    saveFile: async (passphrase: string, control?: TaskControl): Promise<number> => {
+    saveFile: async (passphrase: string, onProgress?: ProgressListener): Promise<number> => {
       const path: StoragePath = `temporary/RangeTally-${toDateString(clock.now())}.rangetally`;
       const missingPhotoCount = await writeTransferFile(
         context,
         path,
         passphrase,
-        toCancellingListener(control),
+        onProgress,
       ).catch(async (error: unknown) => {
         await files.deleteFile(path);
         throw error;
@@ -58,11 +45,11 @@ export const createTransferService = (context: ServiceContext) => {
       return pickedFile.name;
     },
 
-    unlockPickedFile: (passphrase: string, control?: TaskControl): Promise<UnlockedFile> =>
-      unlockTransferFile(context, PICKED_FILE_PATH, passphrase, toCancellingListener(control)),
+    unlockPickedFile: (passphrase: string, onProgress?: ProgressListener): Promise<UnlockedFile> =>
+      unlockTransferFile(context, PICKED_FILE_PATH, passphrase, onProgress),
 
-    restoreFile: (file: UnlockedFile, control?: TaskControl): Promise<void> =>
-      restoreTransferFile(context, file, toCancellingListener(control)),
+    restoreFile: (file: UnlockedFile, onProgress?: ProgressListener): Promise<void> =>
+      restoreTransferFile(context, file, onProgress),
 
     dismissCopyNotice: (): Promise<void> =>
       settings.updateSettings({ copyNoticeDismissedAt: clock.now() }),

@@ -35,7 +35,7 @@ export const writeTransferFile = async (
   { database, clock, crypto, files }: ServiceContext,
   path: StoragePath,
   passphrase: string,
-  onProgress: ProgressListener,
+  onProgress?: ProgressListener,
 ): Promise<number> => {
   const salt = crypto.getRandomBytes(SALT_LENGTH);
   const cipher = await crypto.createCipher(await deriveKey(crypto, passphrase, salt, onProgress));
@@ -62,7 +62,7 @@ export const writeTransferFile = async (
   ];
   await files.writeFile(path, encodeHeader(salt));
   for (const [entryIndex, loadEntry] of entryLoaders.entries()) {
-    onProgress({ label: "Encrypting", ratio: entryIndex / entryLoaders.length });
+    onProgress?.({ label: "Encrypting", ratio: entryIndex / entryLoaders.length });
     const sealed = await cipher.encrypt(await loadEntry(), getEntryData(salt, entryIndex));
     if (sealed.length > MAX_ENTRY_LENGTH) {
       throw createFileError("oversized");
