@@ -5,6 +5,15 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
 ];
 
+const addFirearm = async (app) => {
+  await app.press("Add firearm");
+  await app.fill("Make", "glock 19");
+  await app.press(/^Glock 19, /);
+  await app.press("Save firearm");
+  await app.expectLabel("Total rounds: 0");
+  await app.press("Back");
+};
+
 const openStatistics = async (app) => {
   await app.openTab("Sessions");
   await app.press("Statistics");
@@ -32,12 +41,7 @@ for (const viewport of VIEWPORTS) {
 
     test("no session, then one", async ({ app, capture }) => {
       await app.launch();
-      await app.press("Add firearm");
-      await app.fill("Make", "glock 19");
-      await app.press(/^Glock 19, /);
-      await app.press("Save firearm");
-      await app.expectLabel("Total rounds: 0");
-      await app.press("Back");
+      await addFirearm(app);
       await app.callStandIn("database", "failNext", "GROUP BY sessionStartedAt");
       await openStatistics(app);
       await capture(`${prefix}-state-error`);
@@ -82,12 +86,7 @@ for (const viewport of VIEWPORTS) {
     test("long text, and a firearm without sessions", async ({ app, capture }) => {
       await app.launch({ log: "long-text" });
       await app.openTab("Firearms");
-      await app.press("Add firearm");
-      await app.fill("Make", "glock 19");
-      await app.press(/^Glock 19, /);
-      await app.press("Save firearm");
-      await app.expectLabel("Total rounds: 0");
-      await app.press("Back");
+      await addFirearm(app);
       await openStatistics(app);
       await captureSections(app, capture, `${prefix}-long`);
       await app.press(/^Firearm:/);
