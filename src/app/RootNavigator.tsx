@@ -24,6 +24,7 @@ import { SaveFileScreen } from "../screens/save-file/SaveFileScreen";
 import { SessionDetailScreen } from "../screens/session-detail/SessionDetailScreen";
 import { SessionFormScreen } from "../screens/session-form/SessionFormScreen";
 import { SettingsScreen } from "../screens/settings/SettingsScreen";
+import { StatisticsScreen } from "../screens/statistics/StatisticsScreen";
 import { StockAdjustmentScreen } from "../screens/stock-adjustment/StockAdjustmentScreen";
 import { TransferScreen } from "../screens/transfer/TransferScreen";
 import { UpgradeScreen } from "../screens/upgrade/UpgradeScreen";
@@ -79,6 +80,7 @@ export const RootNavigator = () => (
       <Stack.Screen name="RestoreFile" component={RestoreFileScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Statistics" component={StatisticsScreen} />
     </Stack.Navigator>
   </NavigationContainer>
 );

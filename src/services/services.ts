@@ -16,6 +16,7 @@ import { createLimitService } from "./pro/limit-service";
 import { createReminderService } from "./reminders/reminder-service";
 import { createSessionService } from "./sessions/session-service";
 import { createSettingsService } from "./settings/settings-service";
+import { createStatisticsService } from "./statistics/statistics-service";
 import { createSyncService } from "./sync/sync-service";
 import { createTransferService } from "./transfer/transfer-service";
 
@@ -41,6 +42,7 @@ const createServices = async (adapters: Adapters, database: Database) => {
     sessions: createSessionService(context, notifications),
     maintenance: createMaintenanceService(context),
     reminders: createReminderService(context, notifications),
+    statistics: createStatisticsService(context),
     photos: createPhotoService(context),
     sync,
     transfer: createTransferService(context),

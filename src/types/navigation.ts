@@ -32,6 +32,7 @@ export type StackParams = {
   };
   ReminderForm: { firearmId: string; reminderId?: string };
   DueList: undefined;
+  Statistics: undefined;
   Camera: undefined;
   PhotoViewer: { photos: PhotoFields[]; initialIndex: number };
   Settings: undefined;

@@ -146,7 +146,11 @@ export type Photo = PhotoFields & {
 export type DeviceSettings = {
   isAppLockOn: boolean;
   areScanlinesOn: boolean;
+  statisticsPeriod: StatisticsPeriod;
   areDiagnosticsOn: boolean;
   transferFileSavedAt: Timestamp | null;
   copyNoticeDismissedAt: Timestamp | null;
 };
+
+export type StatisticsPeriod =
+  "threeMonths" | "sixMonths" | "twelveMonths" | "yearToDate" | "allTime";

@@ -9,6 +9,7 @@ const SCREEN_LOADS = {
   "Ammo list": ({ ammo }) => ammo.loadAmmoList(),
   "Ammo Detail": ({ ammo }, log) => ammo.loadAmmoDetail(log.ammoLots[0].id, 1_000),
   "Sessions list": ({ sessions }) => sessions.loadSessionList(1_000),
+  Statistics: ({ statistics }) => statistics.loadStatistics({ period: "allTime", firearmId: null }),
   "Session form": ({ sessions }, log) => sessions.loadSessionForm(log.sessions[0].id),
   Export: (services) => services.exports.loadExportForm(),
 };

@@ -7,14 +7,16 @@ import { selectColumn, selectNumber, selectRow } from "../statements";
 const LOT_ADJUSTMENTS = "FROM ammoAdjustments WHERE lotId = ammoLots.id AND deletedAt IS NULL";
 const LOT_RECEIPTS = `${LOT_ADJUSTMENTS} AND reason = 'received'`;
 
+export const LOT_COST_PER_ROUND = `
+  (SELECT total(totalCost) / sum(delta) ${LOT_RECEIPTS} AND totalCost IS NOT NULL)`;
+
 // MATERIALIZED keeps SQLite from evaluating the balance subquery once for each use.
 const buildLotQuery = (condition: string): string => `
   WITH lots AS MATERIALIZED (
     SELECT ammoLots.*,
       (SELECT total(delta) ${LOT_ADJUSTMENTS}) AS balance,
       (SELECT total(delta) ${LOT_RECEIPTS}) AS quantityReceived,
-      (SELECT total(totalCost) / sum(delta) ${LOT_RECEIPTS} AND totalCost IS NOT NULL)
-        AS costPerRound
+      ${LOT_COST_PER_ROUND} AS costPerRound
     FROM ammoLots
     WHERE ${condition}
   )

@@ -4,6 +4,7 @@ import type { DeviceSettings } from "../../types/records";
 const DEFAULT_SETTINGS: DeviceSettings = {
   isAppLockOn: false,
   areScanlinesOn: true,
+  statisticsPeriod: "twelveMonths",
   areDiagnosticsOn: true,
   transferFileSavedAt: null,
   copyNoticeDismissedAt: null,

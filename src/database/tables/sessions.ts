@@ -9,7 +9,7 @@ import { listNamedLines } from "./session-lines";
 
 const RECENT_SESSION_COUNT = 200;
 
-const selectSessions = async (
+export const selectSessions = async (
   sql: SqlExecutor,
   condition: string,
   parameters: SqlParameters & { $limit: number },

@@ -14,13 +14,14 @@ import { useLiveQuery } from "../../hooks/use-live-query";
 import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { LIST_PAGE_SIZE, usePageLimit } from "../../hooks/use-page-limit";
 import { useServices } from "../../hooks/use-services";
+import type { TabProps } from "../../types/navigation";
 import { sumBy } from "../../utils/collections";
 import { formatDate } from "../../utils/format-date";
 import { formatRounds } from "../../utils/format-number";
 
 import { MonthlyChart } from "./MonthlyChart";
 
-export const SessionListScreen = () => {
+export const SessionListScreen = ({ navigation }: TabProps<"Sessions">) => {
   const openCreateForm = useOpenCreateForm();
   const { limit, loadNextPage } = usePageLimit(LIST_PAGE_SIZE);
   const { status, data: list } = useLiveQuery(useServices().sessions.loadSessionList, limit);
@@ -29,12 +30,20 @@ export const SessionListScreen = () => {
     <TabScreen
       title="Sessions"
       actions={
-        <Button
-          icon="plus"
-          label="Log session"
-          onPress={() => openCreateForm("SessionForm", {})}
-          className="grow"
-        />
+        <>
+          <Button
+            variant="outlined"
+            label="Statistics"
+            onPress={() => navigation.navigate("Statistics")}
+            className="grow"
+          />
+          <Button
+            icon="plus"
+            label="Log session"
+            onPress={() => openCreateForm("SessionForm", {})}
+            className="grow"
+          />
+        </>
       }
     >
       {list ? (
