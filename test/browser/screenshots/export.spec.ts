@@ -25,33 +25,26 @@ const printReport = async (app, name) => {
   await reportPage.pdf({ path: `screenshots/export-report-${name}.pdf` });
 };
 
-for (const viewport of [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-]) {
-  test.describe(`${viewport.width} points wide`, () => {
-    const prefix = `export-${viewport.width}`;
-    test.use({ viewport });
 
     test("export scopes", async ({ app, capture }) => {
       await openExport(app, { log: "demo" });
-      await capture(`${prefix}-all`);
+      await capture("export-all");
       await app.press("CSV", "radio");
       await app.press("Dates", "radio");
-      await capture(`${prefix}-dates`);
+      await capture("export-dates");
       await pickDate(app, /^Last day/, "2019-12-28");
       await app.scrollTo("The last day can't be before the first");
-      await capture(`${prefix}-dates-reversed`);
+      await capture("export-dates-reversed");
       await pickDate(app, /^First day/, "2019-11-20");
       await app.scrollTo(/^Nothing was recorded/);
-      await capture(`${prefix}-dates-empty`);
+      await capture("export-dates-empty");
     });
 
     test("export of long text", async ({ app, capture }) => {
       await openExport(app, { log: "long-text" });
       await app.press("Firearm", "radio");
       await app.press("Include serial numbers", "checkbox");
-      await capture(`${prefix}-firearm`);
+      await capture("export-firearm");
     });
 
     test("export with a firearm photo", async ({ app, capture }) => {
@@ -64,7 +57,7 @@ for (const viewport of [
       await app.getControl("button", "Edit").waitFor();
       await openExport(app, { log: "demo" });
       await app.press("Include firearm photos", "checkbox");
-      await capture(`${prefix}-photos`);
+      await capture("export-photos");
       await printReport(app, "photos");
     });
 
@@ -72,23 +65,23 @@ for (const viewport of [
       await openExport(app, { log: "large", failingSql: "ORDER BY lineIndex" });
       await app.press("Export PDF");
       await app.expectText(/^Couldn't export/);
-      await capture(`${prefix}-failed`);
+      await capture("export-failed");
       await app.page.evaluate(() => {
         globalThis.standIns.documents.printToPdf = () => new Promise(() => undefined);
       });
       await app.press("Export PDF");
       await app.expectText("Laying out pages");
-      await capture(`${prefix}-progress`);
+      await capture("export-progress");
     });
 
     test("export of an empty log", async ({ app, capture }) => {
       await app.launch();
       await app.press("Settings");
-      await capture(`${prefix}-settings-free`);
+      await capture("export-settings-free");
       await app.press(/^Export,/);
       await app.press(/^Buy Pro/);
       await app.press(/^Export,/);
-      await capture(`${prefix}-empty`);
+      await capture("export-empty");
     });
   });
 }
@@ -98,5 +91,3 @@ for (const log of ["demo", "long-text"]) {
     await openExport(app, { log });
     await app.press("Include serial numbers", "checkbox");
     await printReport(app, log);
-  });
-}

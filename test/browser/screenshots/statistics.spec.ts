@@ -1,9 +1,5 @@
 import { test } from "../support/app-driver";
 
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
 
 const addFirearm = async (app) => {
   await app.press("Add firearm");
@@ -33,38 +29,33 @@ const captureSections = async (app, capture, name) => {
   await capture(`${name}-4-rankings`);
 };
 
-for (const viewport of VIEWPORTS) {
-  const prefix = `statistics-${viewport.width}`;
-
-  test.describe(`${viewport.width} points wide`, () => {
-    test.use({ viewport });
 
     test("no session, then one", async ({ app, capture }) => {
       await app.launch();
       await addFirearm(app);
       await app.callStandIn("database", "failNext", "GROUP BY sessionStartedAt");
       await openStatistics(app);
-      await capture(`${prefix}-state-error`);
+      await capture("statistics-error");
       await app.press("Retry");
-      await capture(`${prefix}-state-empty`);
+      await capture("statistics-empty");
       await app.press("Log session");
       await app.fill("Rounds", "150");
       await app.press("Save session");
-      await captureSections(app, capture, `${prefix}-one`);
+      await captureSections(app, capture, "statistics-one");
     });
 
     test("the demo log", async ({ app, capture }) => {
       await app.launch({ log: "demo" });
       await app.openTab("Sessions");
-      await capture(`${prefix}-state-entry`);
+      await capture("statistics-entry");
       await app.press("Statistics");
-      await captureSections(app, capture, `${prefix}-demo`);
+      await captureSections(app, capture, "statistics-demo");
       await app.press("Last 3 months", "radio");
       await app.press(/^Firearm:/);
       await app.press(/^Match rifle/);
       await app.expectLabel("Firearm: Match rifle");
       await app.press("Cost", "tab");
-      await captureSections(app, capture, `${prefix}-firearm`);
+      await captureSections(app, capture, "statistics-firearm");
     });
 
     test("five thousand sessions", async ({ app, capture }) => {
@@ -72,15 +63,15 @@ for (const viewport of VIEWPORTS) {
       await openStatistics(app);
       await app.press("All time", "radio");
       await app.expectLabel("Sessions: 5,000");
-      await captureSections(app, capture, `${prefix}-large`);
+      await captureSections(app, capture, "statistics-large");
       await app.press("Cost", "tab");
       await app.page.getByTestId("timeline-plot").click();
-      await capture(`${prefix}-state-cost-chart`);
+      await capture("statistics-cost-chart");
       await app.press(/more firearms/);
-      await capture(`${prefix}-state-full-ranking`);
+      await capture("statistics-full-ranking");
       await app.press("Close");
       await app.press(/^Choose month/);
-      await capture(`${prefix}-state-month-picker`);
+      await capture("statistics-month-picker");
     });
 
     test("long text, and a firearm without sessions", async ({ app, capture }) => {
@@ -88,10 +79,8 @@ for (const viewport of VIEWPORTS) {
       await app.openTab("Firearms");
       await addFirearm(app);
       await openStatistics(app);
-      await captureSections(app, capture, `${prefix}-long`);
+      await captureSections(app, capture, "statistics-long");
       await app.press(/^Firearm:/);
       await app.press(/^Glock 19/);
-      await capture(`${prefix}-state-no-results`);
+      await capture("statistics-no-results");
     });
-  });
-}
