@@ -29,7 +29,7 @@ module.exports = defineConfig([
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },
   {
     files: ["index.ts", "{src,dev,modules}/**/*.{ts,tsx}"],
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, "**/*.config.ts"],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],

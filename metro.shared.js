@@ -11,7 +11,7 @@ exports.applySharedSettings = (config, transformOptions = {}) => {
 
   return withNativeWind(config, {
     input: path.join(__dirname, "global.css"),
-    configPath: path.join(__dirname, "tailwind.config.ts"),
+    configPath: path.join(config.projectRoot, "tailwind.config.ts"),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });

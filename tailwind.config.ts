@@ -11,7 +11,7 @@ const fontSize = Object.fromEntries(
 );
 
 export default {
-  content: { relative: true, files: ["./src/**/*.{ts,tsx}", "./dev/stand-ins/**/*.tsx"] },
+  content: ["./src/**/*.{ts,tsx}"],
   darkMode: "class",
   presets: [nativeWindPreset],
   theme: {

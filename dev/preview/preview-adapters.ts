@@ -1,7 +1,7 @@
 import { deleteDatabaseAsync } from "expo-sqlite";
 
 import { createExpoDocuments } from "../../src/adapters/expo-documents";
-import { createSqliteDatabase } from "../../src/adapters/sqlite-database";
+import { openSqliteConnection } from "../../src/adapters/sqlite-database";
 import { calendarDatePicker } from "../stand-ins/calendar-date-picker";
 import { createStandIns } from "../stand-ins/create-stand-ins";
 import { createFakeDocuments, type SharedFile } from "../stand-ins/fake-documents";
@@ -26,7 +26,7 @@ export const createPreviewAdapters = async (logName: string) => {
     ...createStandIns(files),
     // The browser keeps the database where expo-file-system cannot look for it.
     database: {
-      ...createSqliteDatabase(databaseName),
+      openConnection: () => openSqliteConnection(databaseName),
       exists: async () => true,
       deleteDatabase: () => deleteDatabaseAsync(databaseName),
     },

@@ -27,11 +27,14 @@ export const seedSampleLog = async (
     return;
   }
   const clock = createFakeClock(adapters.clock.now());
+  // Already decided, so that saving reminders leaves the real permission request for later.
+  const notifications = createFakeNotifications();
+  notifications.setPermission("denied");
   const services = await startServices({
     ...adapters,
     clock,
     billing: createFakeBilling(),
-    notifications: createFakeNotifications(),
+    notifications,
   });
   const rowCount = await services.database.read((sql) =>
     selectNumber(sql, "SELECT count(*) FROM firearms"),

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import {
   expectLabel,
@@ -7,8 +7,10 @@ import {
   openTab,
   press,
   renderApp,
+  setAppState,
 } from "../../test/support/app-driver";
 import { createStockedLog } from "../../test/support/stocked-log";
+import { createSyncedPhones } from "../../test/support/synced-phones";
 import { createTestAdapters } from "../../test/support/test-services";
 
 it("opens after Retry when a migration failed", async () => {
@@ -45,4 +47,17 @@ it("shows the same counts after a restart", async () => {
   await renderApp(services.adapters);
 
   await expectLabel("Rounds on hand: 350");
+});
+
+it("uploads a new session at once when the app goes to the background", async () => {
+  const { first } = await createSyncedPhones();
+  await renderApp(first.adapters);
+  await press("Log session");
+  await fill("Rounds", "150");
+  await press("Save session");
+  await expectText("150 rounds logged.");
+
+  await setAppState("background");
+
+  await waitFor(async () => expect((await first.sync.loadSyncSummary()).pendingCount).toBe(0));
 });

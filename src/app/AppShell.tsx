@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
 import { OverlayHost, Scanlines } from "../components";
-import { useForegroundEffect } from "../hooks/use-app-state-change";
+import { useAppStateChange, useForegroundEffect } from "../hooks/use-app-state-change";
 import { useServices } from "../hooks/use-services";
 
 import { AppLockGate } from "./AppLockGate";
@@ -14,6 +14,12 @@ export const AppShell = () => {
   useForegroundEffect(() => void entitlement.refreshEntitlement());
   useEffect(() => sync.startScheduling(), [sync]);
   useForegroundEffect(() => void sync.requestSync());
+  // Timers stop in the background, so a save just before it would wait for the next launch.
+  useAppStateChange((state) => {
+    if (state === "background") {
+      void sync.syncPendingChanges();
+    }
+  });
 
   return (
     <>

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { Pressable, View } from "react-native";
 
-import { AppText, Icon, type IconName } from "../components";
+import { AppText, Icon, type IconName, TAB_ROLE } from "../components";
 import type { TabParams } from "../types/navigation";
 
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
@@ -22,7 +22,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => (
       return (
         <Pressable
           key={key}
-          role="tab"
+          role={TAB_ROLE}
           aria-label={name}
           aria-selected={isSelected}
           onPress={() => navigation.navigate(name)}

@@ -91,7 +91,7 @@ export const getIdsInScope = async (
 };
 
 /** Each session holds only its lines that are in `scope`. */
-export const listSessionsInScope = async (
+export const listExportedSessions = async (
   sql: SqlExecutor,
   scope: ExportScope,
 ): Promise<SessionRow[]> => {

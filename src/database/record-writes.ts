@@ -18,7 +18,10 @@ export type RecordWrite = { id: string; now: Timestamp };
 // updatedAt must grow even when this phone's clock is behind the record's previous writer.
 const MARK_UPDATED = "updatedAt = max($updatedAt, updatedAt + 1), isDirty = 1";
 
-/** Inserts the record, or replaces its `columns`. Saving a deleted record restores it. */
+/**
+ * Inserts the record, or replaces its `columns`. Saving a deleted record restores it. An unchanged
+ * record is not written, because it would then win against a real edit on another phone.
+ */
 export const upsertRecord = (
   sql: SqlExecutor,
   table: RecordTable,
@@ -26,9 +29,11 @@ export const upsertRecord = (
   columns: Columns,
 ): Promise<void> => {
   const row = { ...columns, id, createdAt: now, updatedAt: now };
+  const differences = Object.keys(columns).map((name) => `${name} IS NOT excluded.${name}`);
   return sql.execute(
     `${buildInsert(table, row)}
-     ON CONFLICT (id) DO UPDATE SET ${buildAssignments(columns)}, deletedAt = NULL, ${MARK_UPDATED}`,
+     ON CONFLICT (id) DO UPDATE SET ${buildAssignments(columns)}, deletedAt = NULL, ${MARK_UPDATED}
+     WHERE deletedAt IS NOT NULL OR ${differences.join(" OR ")}`,
     toParameters(row),
   );
 };

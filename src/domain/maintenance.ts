@@ -34,9 +34,13 @@ export const matchesReminder = (event: Work, reminder: Work): boolean =>
   event.kind === reminder.kind &&
   (reminder.part === null || getPartKey(reminder.part) === getPartKey(event.part));
 
+// Every zone's day ends a millisecond before a quarter hour, so this also holds after travelling.
+const QUARTER_HOUR_MS = 15 * 60_000;
+const isEndOfDay = (instant: Timestamp): boolean => (instant + 1) % QUARTER_HOUR_MS === 0;
+
 /** Returns `HH:mm`, or null for an event that is placed at the end of its day. */
 export const getEventTime = ({ performedAt }: MaintenanceEvent): string | null =>
-  performedAt === endOfDay(performedAt).getTime() ? null : toTimeString(performedAt);
+  isEndOfDay(performedAt) ? null : toTimeString(performedAt);
 
 /** Places an event among its day's sessions. Throws when that is in the future. */
 export const resolvePerformedAt = (

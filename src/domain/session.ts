@@ -4,7 +4,7 @@ import { groupBy, sumBy } from "../utils/collections";
 import { formatQuantity } from "../utils/format-number";
 
 export const NO_TRACKED_LOT_LABEL = "No tracked lot";
-export const DELETED_LOT_LABEL = "Deleted lot";
+const DELETED_LOT_LABEL = "Deleted lot";
 export const DELETED_FIREARM_LABEL = "Deleted firearm";
 
 export const sumRounds = (lines: Pick<SessionLine, "rounds">[]): number =>

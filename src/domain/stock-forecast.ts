@@ -1,14 +1,14 @@
 import { formatQuantity } from "../utils/format-number";
 
-export const PACE_DAY_COUNT = 90;
+export const USAGE_WINDOW_DAYS = 90;
 
 const DAYS_PER_MONTH = 30.4;
 const DAYS_PER_YEAR = 365;
 
-/** Returns null when the lot is empty or was not used in the last `PACE_DAY_COUNT` days. */
+/** Returns null when the lot is empty or was not used in the last `USAGE_WINDOW_DAYS` days. */
 export const estimateDaysLeft = (quantityOnHand: number, recentRounds: number): number | null =>
   quantityOnHand > 0 && recentRounds > 0
-    ? Math.ceil((quantityOnHand * PACE_DAY_COUNT) / recentRounds)
+    ? Math.ceil((quantityOnHand * USAGE_WINDOW_DAYS) / recentRounds)
     : null;
 
 export const formatDuration = (dayCount: number): string => {

@@ -148,6 +148,7 @@ export type DeviceSettings = {
   areScanlinesOn: boolean;
   statisticsPeriod: StatisticsPeriod;
   areDiagnosticsOn: boolean;
+  hasRequestedNotifications: boolean;
   transferFileSavedAt: Timestamp | null;
   copyNoticeDismissedAt: Timestamp | null;
 };

@@ -1,7 +1,7 @@
 import { parseISO } from "date-fns/parseISO";
 
 // date-fns parses its pattern on every call, which is too slow for the rows of an export.
-const padNumber = (value: number, length = 2): string => String(value).padStart(length, "0");
+export const padNumber = (value: number, length = 2): string => String(value).padStart(length, "0");
 
 /** Returns the local calendar date of `instant` as `YYYY-MM-DD`. */
 export const toDateString = (instant: Date | number): string => {

@@ -29,7 +29,6 @@ export const ammoLotFormSchema = z
     message: "A price needs a quantity above 0",
   });
 
-export type AmmoLotFormValues = z.input<typeof ammoLotFormSchema>;
 export type AmmoLotInput = z.output<typeof ammoLotFormSchema>;
 
 export const receiptFormSchema = z.object({

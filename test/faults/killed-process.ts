@@ -8,20 +8,20 @@ import { startServices } from "../../src/services/services";
 const [databasePath, phase, sqlFragment] = process.argv.slice(2);
 const database = instrumentDatabase(createFileDatabase(databasePath));
 
-const armKillIn = (currentPhase) => {
+const scheduleKill = (currentPhase) => {
   if (currentPhase === phase) {
     database.interceptNext(sqlFragment, () => process.kill(process.pid, "SIGKILL"));
   }
 };
 
 const saveUntilKilled = async () => {
-  armKillIn("migration");
+  scheduleKill("migration");
   const services = await startServices({ ...createNodeAdapters(), database });
   const firearm = await saveFirearm(services);
   const lot = await saveAmmoLot(services, { quantity: 500 });
   const session = { lines: [{ firearmId: firearm.id, lotId: lot.id, rounds: 100 }] };
   await saveSession(services, session);
-  armKillIn("save");
+  scheduleKill("save");
   await saveSession(services, session);
 };
 

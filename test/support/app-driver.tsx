@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 
 import { calendarDatePicker } from "../../dev/stand-ins/calendar-date-picker";
 import { App } from "../../src/app/App";
+import { TAB_ROLE } from "../../src/components";
 import { dismissOverlay } from "../../src/hooks/overlay-store";
 
 jest.useFakeTimers();
@@ -28,7 +29,7 @@ export const renderApp = async (adapters) => {
 export const press = async (name, role = "button") =>
   userEvent.press(await screen.findByRole(role, { name }));
 
-export const openTab = (name) => press(name, "tab");
+export const openTab = (name) => press(name, TAB_ROLE);
 
 export const fill = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

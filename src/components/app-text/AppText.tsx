@@ -1,4 +1,5 @@
-import { Text, type TextProps } from "react-native";
+import type { Ref } from "react";
+import { Text, type TextInstance, type TextProps } from "react-native";
 
 import { type ColorName, COLORS } from "../../theme/tokens";
 
@@ -27,6 +28,7 @@ const GLOW_STYLE = {
 export type TextVariant = keyof typeof VARIANTS;
 
 type Props = Omit<TextProps, "style"> & {
+  ref?: Ref<TextInstance>;
   variant?: TextVariant;
   color?: ColorName;
   hasGlow?: boolean;

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 
 import { AppText } from "../app-text/AppText";
 import { ButtonRow } from "../button/ButtonRow";
+import { OverlayTitle } from "../overlay/OverlayTitle";
 import { Panel } from "../panel/Panel";
 
 type Props = { title: string; message?: string; actions: ReactNode; children?: ReactNode };
@@ -15,9 +16,7 @@ export const Dialog = ({ title, message, actions, children }: Props) => (
         contentContainerClassName="gap-2.5"
         keyboardShouldPersistTaps="handled"
       >
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
+        <OverlayTitle title={title} />
         {message !== undefined && <AppText color="muted">{message}</AppText>}
         {children}
       </ScrollView>

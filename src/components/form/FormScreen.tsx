@@ -2,7 +2,10 @@ import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 
 import { Button } from "../button/Button";
-import { DeleteButton, type DeleteButtonProps } from "../delete-button/DeleteButton";
+import {
+  DeleteRecordButton,
+  type DeleteRecordButtonProps,
+} from "../delete-record-button/DeleteRecordButton";
 import { StackScreen } from "../screen/StackScreen";
 
 import { FormScrollView } from "./FormScrollView";
@@ -15,7 +18,7 @@ type Props<Values extends FieldValues, Input, Result> = SubmissionOptions<Values
   /** Shown beside the save button. */
   summary?: ReactNode;
   /** For a record that has no detail screen to delete it from. */
-  deletion?: DeleteButtonProps | null;
+  deletion?: DeleteRecordButtonProps | null;
   children: ReactNode;
 };
 
@@ -48,7 +51,7 @@ export const FormScreen = <Values extends FieldValues, Input, Result>({
       <FormScrollView>
         {children}
         {deletion && (
-          <DeleteButton
+          <DeleteRecordButton
             {...deletion}
             onDeleted={() => {
               markFinished();

@@ -1,6 +1,7 @@
 import { Pressable, View } from "react-native";
 
 import type { ColorName } from "../../theme/tokens";
+import { padNumber } from "../../utils/dates";
 import { type DateValue, formatDate, toDate } from "../../utils/format-date";
 import { AppText } from "../app-text/AppText";
 
@@ -37,7 +38,7 @@ export const HistoryRow = ({
   >
     <View className="min-h-12 min-w-12 items-center justify-center border border-divider bg-surface px-1">
       <AppText variant="name" maxFontSizeMultiplier={1.3}>
-        {String(toDate(date).getDate()).padStart(2, "0")}
+        {padNumber(toDate(date).getDate())}
       </AppText>
       <AppText variant="label" color="muted" maxFontSizeMultiplier={1.3} className="-mt-0.5">
         {formatDate(date, dateCaption)}

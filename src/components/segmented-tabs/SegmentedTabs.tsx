@@ -2,6 +2,8 @@ import { Pressable, View } from "react-native";
 
 import { AppText } from "../app-text/AppText";
 
+import { TAB_ROLE } from "./tab-role";
+
 type Props<Value extends string> = {
   /** The tabs, in display order. */
   labelsByValue: Record<Value, string>;
@@ -18,7 +20,7 @@ export const SegmentedTabs = <Value extends string>({
     {(Object.keys(labelsByValue) as Value[]).map((tab) => (
       <Pressable
         key={tab}
-        role="tab"
+        role={TAB_ROLE}
         aria-label={labelsByValue[tab]}
         aria-selected={tab === value}
         onPress={() => onChange(tab)}

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { dismissOverlay } from "../../hooks/overlay-store";
 import { TRANSITION_MS } from "../../theme/tokens";
-import { AppText } from "../app-text/AppText";
 import { IconButton } from "../button/IconButton";
+import { OverlayTitle } from "../overlay/OverlayTitle";
 
 type Props = {
   title: string;
@@ -31,9 +31,7 @@ export const Sheet = ({ title, isFullHeight = false, children }: Props) => {
         style={{ paddingBottom: insets.bottom }}
       >
         <View className="min-h-14 flex-row items-center pl-4 pr-1">
-          <AppText role="heading" variant="heading" color="primary" className="flex-1 uppercase">
-            {title}
-          </AppText>
+          <OverlayTitle title={title} color="primary" className="flex-1 uppercase" />
           <IconButton icon="close" label="Close" onPress={dismissOverlay} />
         </View>
         {children}

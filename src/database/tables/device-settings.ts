@@ -6,6 +6,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   areScanlinesOn: true,
   statisticsPeriod: "twelveMonths",
   areDiagnosticsOn: true,
+  hasRequestedNotifications: false,
   transferFileSavedAt: null,
   copyNoticeDismissedAt: null,
 };

@@ -62,4 +62,11 @@ export const updateDisposition = (
 ): Promise<void> => updateRecord(sql, "firearms", write, fields);
 
 export const markFirearmDeleted = (sql: SqlExecutor, write: RecordWrite): Promise<void> =>
-  markRecordDeleted(sql, "firearms", write, { serial: null, notes: "", dispositionNote: "" });
+  markRecordDeleted(sql, "firearms", write, {
+    nickname: null,
+    serial: null,
+    purchasePrice: null,
+    currentValue: null,
+    notes: "",
+    dispositionNote: "",
+  });

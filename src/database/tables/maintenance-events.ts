@@ -2,8 +2,8 @@ import { getPartKey } from "../../domain/maintenance";
 import type { SqlExecutor } from "../../types/adapters";
 import type { MaintenanceEventFields } from "../../types/records";
 import type { LastCleaning, MaintenanceEventWithRounds } from "../../types/views";
-import { markRecordDeleted, type RecordWrite, upsertRecord } from "../record-writes";
-import { type Columns, selectNumber, selectRow } from "../statements";
+import { markRecordDeleted, type RecordWrite, updateRecord, upsertRecord } from "../record-writes";
+import { type Columns, selectColumn, selectNumber, selectRow } from "../statements";
 
 type EventRow = Omit<MaintenanceEventWithRounds, "skippedReminderIds"> & {
   skippedReminderIds: string;
@@ -87,6 +87,21 @@ export const upsertEvent = (
   write: RecordWrite,
   fields: MaintenanceEventFields,
 ): Promise<void> => upsertRecord(sql, "maintenanceEvents", write, toEventColumns(fields));
+
+/** `write` is the deletion of the firearm, whose events are hidden from then on. */
+export const clearFirearmEventNotes = async (
+  sql: SqlExecutor,
+  { id: firearmId, now }: RecordWrite,
+): Promise<void> => {
+  const eventIds = await selectColumn<string>(
+    sql,
+    "SELECT id FROM maintenanceEvents WHERE firearmId = $firearmId AND notes <> ''",
+    { $firearmId: firearmId },
+  );
+  for (const id of eventIds) {
+    await updateRecord(sql, "maintenanceEvents", { id, now }, { notes: "" });
+  }
+};
 
 export const markEventDeleted = (sql: SqlExecutor, write: RecordWrite): Promise<void> =>
   markRecordDeleted(sql, "maintenanceEvents", write, { notes: "" });

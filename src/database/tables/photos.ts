@@ -33,6 +33,13 @@ const OWNER_DELETED_AT = `coalesce(
   (SELECT deletedAt FROM sessions WHERE id = photos.sessionId),
   (SELECT deletedAt FROM firearms WHERE id = photos.firearmId))`;
 
+/**
+ * Includes removed photos, but not those of a deleted owner: the owner's tombstone removes them
+ * elsewhere, and only where it wins the merge.
+ */
+export const listTransferablePhotos = (sql: SqlExecutor): Promise<Photo[]> =>
+  sql.selectRows(`SELECT * FROM photos WHERE ${OWNER_DELETED_AT} IS NULL`);
+
 /** Removes the photos of deleted sessions and firearms, and resolves with their paths. */
 export const markOrphanedPhotosDeleted = (sql: SqlExecutor): Promise<StoragePath[]> =>
   selectColumn(

@@ -2,7 +2,7 @@ import type { SqlExecutor, SqlParameters } from "../../types/adapters";
 import type { Session, SessionFields } from "../../types/records";
 import type { SessionWithLines } from "../../types/views";
 import { groupBy, removeDuplicates } from "../../utils/collections";
-import { markRecordDeleted, type RecordWrite, upsertRecord } from "../record-writes";
+import { markRecordDeleted, type RecordWrite, updateRecord, upsertRecord } from "../record-writes";
 import { selectColumn, selectNumber } from "../statements";
 
 import { listNamedLines } from "./session-lines";
@@ -74,6 +74,13 @@ export const upsertSession = (
   write: RecordWrite,
   fields: SessionFields,
 ): Promise<void> => upsertRecord(sql, "sessions", write, fields);
+
+/** Unlike `upsertSession`, marks the session as changed even when `fields` are the same. */
+export const updateSession = (
+  sql: SqlExecutor,
+  write: RecordWrite,
+  fields: SessionFields,
+): Promise<void> => updateRecord(sql, "sessions", write, fields);
 
 export const markSessionDeleted = (sql: SqlExecutor, write: RecordWrite): Promise<void> =>
   markRecordDeleted(sql, "sessions", write, { location: null, notes: "" });

@@ -12,7 +12,7 @@ export type Intensity = (typeof INTENSITIES)[number];
 /** The fewest rounds on a day of each intensity. */
 export type IntensityThresholds = { medium: number; high: number };
 
-export type CalendarCell = {
+export type MonthGridDay = {
   start: Timestamp;
   /** Null for a cell that pads the first or last week. */
   dayOfMonth: number | null;
@@ -43,13 +43,13 @@ const getIntensity = (day: RangeDay | undefined, thresholds: IntensityThresholds
 export const buildCalendarWeeks = (
   month: Pick<ActivityBucket, "start" | "days">,
   thresholds: IntensityThresholds,
-): CalendarCell[][] => {
+): MonthGridDay[][] => {
   const firstDate = new Date(month.start);
   const paddingCount = getWeekdayIndex(firstDate);
   const dayCount = getDaysInMonth(firstDate);
   const daysByDate = new Map(month.days.map((day) => [new Date(day.startedAt).getDate(), day]));
 
-  const buildCell = (cellIndex: number): CalendarCell => {
+  const buildCell = (cellIndex: number): MonthGridDay => {
     const dayOfMonth = cellIndex - paddingCount + 1;
     const day = daysByDate.get(dayOfMonth);
     return {

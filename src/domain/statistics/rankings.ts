@@ -9,20 +9,20 @@ import { DELETED_FIREARM_LABEL, sumRounds } from "../session";
 
 const DELETED_FIREARMS_KEY = "deleted";
 
-export type RankingEntry = {
+export type RankedTotal = {
   key: string;
   name: string;
   rounds: number;
   firearm?: { type: FirearmType; disposition: Disposition | null };
 };
 
-const sortEntries = (entries: RankingEntry[]): RankingEntry[] =>
+const sortEntries = (entries: RankedTotal[]): RankedTotal[] =>
   entries.sort(
     (first, second) => second.rounds - first.rounds || compareNames(first.name, second.name),
   );
 
 /** Firearms that are missing from `firearms` share one entry, since no name tells them apart. */
-export const rankFirearms = (usage: LotUsage[], firearms: FirearmIdentity[]): RankingEntry[] => {
+export const rankFirearms = (usage: LotUsage[], firearms: FirearmIdentity[]): RankedTotal[] => {
   const firearmsById = new Map(firearms.map((firearm) => [firearm.id, firearm]));
   const groups = groupBy(usage, ({ firearmId }) =>
     firearmsById.has(firearmId) ? firearmId : DELETED_FIREARMS_KEY,
@@ -46,7 +46,7 @@ export const rankFirearms = (usage: LotUsage[], firearms: FirearmIdentity[]): Ra
 };
 
 /** A caliber with several spellings takes the one with the most rounds. */
-export const rankCalibers = (usage: LotUsage[]): RankingEntry[] => {
+export const rankCalibers = (usage: LotUsage[]): RankedTotal[] => {
   // Summing by spelling first computes the costly key once a spelling, not once a firearm.
   const spellings = [...groupBy(usage, (row) => row.caliber)].map(([name, rows]) => ({
     key: getCaliberKey(name),

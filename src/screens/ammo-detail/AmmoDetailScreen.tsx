@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import {
   Button,
-  DeleteButton,
+  DeleteRecordButton,
   FallbackScreen,
   HistoryList,
   SegmentedTabs,
@@ -92,7 +92,7 @@ export const AmmoDetailScreen = ({ navigation, route }: StackProps<"AmmoDetail">
         footer={
           <View>
             <LotProperties detail={detail} />
-            <DeleteButton
+            <DeleteRecordButton
               label="Delete lot"
               question={`Delete ${getProductName(lot)}?`}
               consequence={`Your stock goes down by ${formatRounds(lot.quantityOnHand)}. Sessions keep their rounds, marked "deleted lot", and your firearms' counts don't change.`}

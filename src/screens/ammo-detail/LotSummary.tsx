@@ -12,7 +12,7 @@ import {
   StockMeter,
 } from "../../components";
 import { formatGrain, getProductName } from "../../domain/ammo-lot";
-import { formatDuration, PACE_DAY_COUNT } from "../../domain/stock-forecast";
+import { formatDuration, USAGE_WINDOW_DAYS } from "../../domain/stock-forecast";
 import type { AmmoDetail } from "../../services/ammo/ammo-service";
 import { formatCount, formatRounds, pluralize } from "../../utils/format-number";
 import { joinDetails } from "../../utils/format-text";
@@ -49,7 +49,7 @@ export const LotSummary = ({ detail: { lot, roundsFired, sessionCount, daysLeft 
       <StockMeter lot={lot} />
       {daysLeft !== null && (
         <AppText variant="meta" color="muted">
-          Lasts about {formatDuration(daysLeft)} at the pace of your last {PACE_DAY_COUNT} days.
+          Lasts about {formatDuration(daysLeft)} at the pace of your last {USAGE_WINDOW_DAYS} days.
         </AppText>
       )}
     </Panel>

@@ -13,7 +13,7 @@ import {
 import { useNow } from "../../hooks/use-now";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
-import type { AmmoFormData } from "../../services/ammo/ammo-service";
+import type { AmmoFormContext } from "../../services/ammo/ammo-service";
 import type { AmmoLotWithStock } from "../../types/views";
 import { getOnlyItem } from "../../utils/collections";
 import { toDateString } from "../../utils/dates";
@@ -23,7 +23,7 @@ import { ammoLotFormSchema } from "../../validation/ammo-forms";
 type Props = {
   title: string;
   lotId: string;
-  data: AmmoFormData;
+  data: AmmoFormContext;
   /** Preselected for a new lot. */
   caliber?: string;
   onSaved: (lot: AmmoLotWithStock) => void;

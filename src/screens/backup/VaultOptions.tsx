@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import {
   Button,
-  DeleteButton,
+  DeleteRecordButton,
   Divider,
   LinkRow,
   requestConfirmation,
@@ -56,7 +56,7 @@ export const VaultOptions = () => {
         onPress={() => runAction(confirmAndLeave)}
         className="-mb-3.5 mt-5"
       />
-      <DeleteButton
+      <DeleteRecordButton
         label="Delete the backup"
         question="Delete the backup from the server?"
         consequence="The vault is erased for good, and sync stops on all your phones. Each phone keeps its own records."

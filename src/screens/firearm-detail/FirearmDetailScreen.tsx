@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import {
   Button,
-  DeleteButton,
+  DeleteRecordButton,
   FallbackScreen,
   HistoryList,
   PhotoSection,
@@ -112,7 +112,7 @@ export const FirearmDetailScreen = ({ navigation, route }: StackProps<"FirearmDe
                 className="-mb-3.5 mt-6"
               />
             )}
-            <DeleteButton
+            <DeleteRecordButton
               label="Delete firearm"
               question={`Delete ${getFirearmName(firearm)}?`}
               consequence={`Its serial, notes, photos, maintenance history and reminders are removed. Sessions keep their rounds, marked "deleted firearm", and your ammunition counts don't change.`}

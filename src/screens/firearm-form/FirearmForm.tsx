@@ -13,14 +13,14 @@ import {
 import { FIREARM_TYPE_LABELS, getFirearmName } from "../../domain/firearm";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
-import type { FirearmFormData } from "../../services/firearms/firearm-service";
+import type { FirearmFormContext } from "../../services/firearms/firearm-service";
 import { formatPlainAmount } from "../../utils/money";
 import { firearmFormSchema, type FirearmFormValues } from "../../validation/firearm-form";
 
 import { AdditionalCalibersField } from "./AdditionalCalibersField";
 import { IdentityFields } from "./IdentityFields";
 
-const toFormValues = ({ firearm, photos }: FirearmFormData): FirearmFormValues => ({
+const toFormValues = ({ firearm, photos }: FirearmFormContext): FirearmFormValues => ({
   make: firearm?.make ?? "",
   model: firearm?.model ?? "",
   caliber: firearm?.caliber ?? "",
@@ -39,7 +39,7 @@ const toFormValues = ({ firearm, photos }: FirearmFormData): FirearmFormValues =
 type Props = {
   title: string;
   firearmId: string;
-  data: FirearmFormData;
+  data: FirearmFormContext;
   onSaved: (firearmName: string) => void;
 };
 

@@ -4,11 +4,11 @@ import { View } from "react-native";
 
 import { AppText, Artwork, Card, ReminderBadge } from "../../components";
 import { formatDisposition, getFirearmName, isOwned } from "../../domain/firearm";
-import type { FirearmListItem } from "../../services/firearms/firearm-service";
+import type { FirearmOverview } from "../../services/firearms/firearm-service";
 import { formatDate } from "../../utils/format-date";
 import { formatCount, pluralize } from "../../utils/format-number";
 
-type Props = { item: FirearmListItem };
+type Props = { item: FirearmOverview };
 
 export const FirearmCard = memo(({ item: { firearm, lastCleaning, dueState } }: Props) => {
   const navigation = useNavigation();

@@ -2,6 +2,7 @@ import {
   expectLabel,
   expectNoText,
   expectText,
+  openTab,
   press,
   renderApp,
 } from "../../../test/support/app-driver";

@@ -14,7 +14,7 @@ import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useNow } from "../../hooks/use-now";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
-import type { MaintenanceFormData } from "../../services/maintenance/maintenance-service";
+import type { MaintenanceFormContext } from "../../services/maintenance/maintenance-service";
 import type { StackParams } from "../../types/navigation";
 import { toDateString } from "../../utils/dates";
 import { formatPlainAmount } from "../../utils/money";
@@ -27,7 +27,7 @@ type Props = {
   title: string;
   eventId: string;
   params: StackParams["MaintenanceForm"];
-  data: MaintenanceFormData;
+  data: MaintenanceFormContext;
 };
 
 export const MaintenanceForm = ({ title, eventId, params, data }: Props) => {

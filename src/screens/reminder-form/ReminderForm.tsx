@@ -5,14 +5,14 @@ import { MAINTENANCE_KIND_LABELS } from "../../domain/maintenance";
 import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
-import type { ReminderFormData } from "../../services/reminders/reminder-service";
+import type { ReminderFormContext } from "../../services/reminders/reminder-service";
 import { reminderFormSchema } from "../../validation/maintenance-forms";
 
 import { ReminderSummary } from "./ReminderSummary";
 import { toScheduleValues } from "./schedule-values";
 import { SchedulePicker } from "./SchedulePicker";
 
-type Props = { title: string; reminderId: string; data: ReminderFormData };
+type Props = { title: string; reminderId: string; data: ReminderFormContext };
 
 export const ReminderForm = ({
   title,

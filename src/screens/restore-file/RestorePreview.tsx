@@ -29,7 +29,7 @@ export const RestorePreview = ({ file }: Props) => {
 
   const restoreFile = async () => {
     await trackTask((onProgress) => transfer.restoreFile(file, onProgress));
-    leaveWithToast("Restored. Your log has everything in the file.");
+    leaveWithToast("Restored. Newer changes on this phone were kept.");
   };
 
   return (
@@ -51,7 +51,7 @@ export const RestorePreview = ({ file }: Props) => {
         <PromptPanel
           artwork="vault"
           title={`Saved ${formatDate(savedAt)}`}
-          message="Where a record is both here and in the file, the newer version is kept."
+          message="Where a record is both here and in the file, the newer version is kept. What you deleted since stays deleted."
         />
         <PropertyList
           title="In this file"

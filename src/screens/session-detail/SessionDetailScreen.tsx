@@ -4,7 +4,7 @@ import {
   AppText,
   Artwork,
   Button,
-  DeleteButton,
+  DeleteRecordButton,
   FallbackScreen,
   InlineMessage,
   NotesSection,
@@ -91,7 +91,7 @@ export const SessionDetailScreen = ({ navigation, route }: StackProps<"SessionDe
         />
         {cost.isPartial && <InlineMessage tone="muted" text="Leaves out rounds without a price." />}
         <NotesSection notes={session.notes} />
-        <DeleteButton
+        <DeleteRecordButton
           label="Delete session"
           question="Delete this session?"
           consequence={`Your firearms' counts go down by ${formatRounds(rounds)}, and your stock goes up by ${formatRounds(restoredRounds)}. Its notes and photos are removed.`}

@@ -16,7 +16,7 @@ import { type LineDraft, parseDraftRounds } from "../../domain/session-lines";
 import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
-import type { SessionFormData } from "../../services/sessions/session-service";
+import type { SessionFormContext } from "../../services/sessions/session-service";
 import type { StackParams } from "../../types/navigation";
 import type { Timestamp } from "../../types/records";
 import { sumBy } from "../../utils/collections";
@@ -43,7 +43,7 @@ type Props = {
   title: string;
   sessionId: string;
   params: StackParams["SessionForm"];
-  data: SessionFormData;
+  data: SessionFormContext;
 };
 
 export const SessionForm = ({ title, sessionId, params, data }: Props) => {

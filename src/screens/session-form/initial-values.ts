@@ -1,5 +1,5 @@
 import { createLineDraft, repeatLines } from "../../domain/session-lines";
-import type { SessionFormData } from "../../services/sessions/session-service";
+import type { SessionFormContext } from "../../services/sessions/session-service";
 import type { Adapters } from "../../types/adapters";
 import type { StackParams } from "../../types/navigation";
 import type { SessionFormValues } from "../../validation/session-form";
@@ -7,7 +7,7 @@ import type { SessionFormValues } from "../../validation/session-form";
 /** `data.session` is the session to edit or the one to repeat, depending on `params`. */
 export const getInitialValues = (
   params: StackParams["SessionForm"],
-  data: SessionFormData,
+  data: SessionFormContext,
   { clock, crypto }: Adapters,
 ): SessionFormValues => {
   const { session } = data;

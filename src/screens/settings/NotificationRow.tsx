@@ -1,5 +1,4 @@
 import { Button, LinkRow, Notice } from "../../components";
-import { invalidateQueries } from "../../hooks/revision-store";
 import { runAction } from "../../hooks/run-action";
 import { useLiveQuery } from "../../hooks/use-live-query";
 import { useServices } from "../../hooks/use-services";
@@ -12,16 +11,15 @@ const PERMISSION_LABELS: Record<PermissionState, string> = {
 };
 
 export const NotificationRow = () => {
-  const { notifications, systemSettings } = useServices().adapters;
-  const { data: permission } = useLiveQuery(notifications.getPermission);
+  const { notifications, adapters } = useServices();
+  const { data: permission } = useLiveQuery(notifications.loadPermission);
 
   const changePermission = () =>
-    runAction(async () => {
-      await (permission === "undetermined"
-        ? notifications.requestPermission()
-        : systemSettings.openSettings());
-      invalidateQueries();
-    });
+    runAction(
+      permission === "undetermined"
+        ? notifications.requestPermissionOnce
+        : adapters.systemSettings.openSettings,
+    );
 
   return (
     <>

@@ -2,7 +2,7 @@ import { Pressable, View } from "react-native";
 
 import { AppText } from "../../components";
 import { getEpochDay } from "../../domain/statistics/activity";
-import type { CalendarCell } from "../../domain/statistics/heat-map";
+import type { MonthGridDay } from "../../domain/statistics/heat-map";
 import { useNow } from "../../hooks/use-now";
 import { COLORS } from "../../theme/tokens";
 import type { RangeDay } from "../../types/statistics";
@@ -15,7 +15,7 @@ import { INTENSITY_COLORS } from "./intensity-colors";
 // Seven columns cannot grow with the text. The session rows below repeat the figures at full size.
 const MAX_FONT_SCALE = 1.1;
 
-type CellProps = { cell: CalendarCell; currentEpochDay: number };
+type CellProps = { cell: MonthGridDay; currentEpochDay: number };
 
 const CellContent = ({
   cell: { start, dayOfMonth, day, intensity },
@@ -52,7 +52,7 @@ const CellContent = ({
 };
 
 type Props = {
-  weeks: CalendarCell[][];
+  weeks: MonthGridDay[][];
   selectedDay: RangeDay | undefined;
   onSelect: (day: RangeDay) => void;
 };
@@ -61,7 +61,7 @@ type Props = {
 export const MonthCalendar = ({ weeks, selectedDay, onSelect }: Props) => {
   const currentEpochDay = getEpochDay(useNow());
 
-  const renderCell = (cell: CalendarCell) => {
+  const renderCell = (cell: MonthGridDay) => {
     const { start, dayOfMonth, day } = cell;
     const content = <CellContent cell={cell} currentEpochDay={currentEpochDay} />;
     return day ? (

@@ -5,9 +5,9 @@ import { Path, Svg } from "react-native-svg";
 import { AppText } from "../../components";
 import {
   buildCalendarWeeks,
-  type CalendarCell,
   INTENSITIES,
   type Intensity,
+  type MonthGridDay,
 } from "../../domain/statistics/heat-map";
 import { DAYS_PER_WEEK } from "../../domain/statistics/week";
 import type { HeatMap } from "../../services/statistics/activity-report";
@@ -25,7 +25,7 @@ const CELL_PITCH = CELL_SIZE + CELL_GAP;
 const GRID_WIDTH = DAYS_PER_WEEK * CELL_PITCH - CELL_GAP;
 const GRID_HEIGHT = MAX_WEEKS_PER_MONTH * CELL_PITCH - CELL_GAP;
 
-const buildCellPath = (weeks: CalendarCell[][], intensity: Intensity): string =>
+const buildCellPath = (weeks: MonthGridDay[][], intensity: Intensity): string =>
   weeks
     .flatMap((week, rowIndex) =>
       week.map((cell, columnIndex) =>

@@ -3,7 +3,7 @@ import { FlatList, View } from "react-native";
 import { Artwork, LinkRow, PAGE_SCROLL_PROPS, SectionHeader, Sheet } from "../../components";
 import { DISPOSITION_LABELS } from "../../domain/firearm";
 import { sumRounds } from "../../domain/session";
-import type { RankingEntry } from "../../domain/statistics/rankings";
+import type { RankedTotal } from "../../domain/statistics/rankings";
 import { openOverlay } from "../../hooks/overlay-store";
 import { formatCount, formatQuantity, formatRounds } from "../../utils/format-number";
 import { joinDetails } from "../../utils/format-text";
@@ -13,7 +13,7 @@ import { ShareRow } from "./ShareRow";
 
 const INLINE_ENTRY_COUNT = 5;
 
-type Props = { noun: "firearm" | "caliber"; entries: RankingEntry[] };
+type Props = { noun: "firearm" | "caliber"; entries: RankedTotal[] };
 
 export const RankingSection = ({ noun, entries }: Props) => {
   const title = `Rounds by ${noun}`;
@@ -22,7 +22,7 @@ export const RankingSection = ({ noun, entries }: Props) => {
   const remainingEntries = entries.slice(INLINE_ENTRY_COUNT);
   const remainingRounds = sumRounds(remainingEntries);
 
-  const renderEntry = ({ key, name, rounds, firearm }: RankingEntry) => (
+  const renderEntry = ({ key, name, rounds, firearm }: RankedTotal) => (
     <ShareRow
       key={key}
       name={joinDetails(name, firearm?.disposition && DISPOSITION_LABELS[firearm.disposition])}

@@ -126,7 +126,7 @@ it("selects the step nearest to a tap on the chart", async () => {
 it("switches the chart to cost", async () => {
   await openStatistics(await createSpringLog());
 
-  await press("Cost", "tab");
+  await openTab("Cost");
 
   await expectLabel("Running total by week, ending at $51.00");
 });

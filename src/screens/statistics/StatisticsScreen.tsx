@@ -16,7 +16,7 @@ import type { StatisticsPeriod } from "../../types/records";
 
 import { ActivitySections } from "./ActivitySections";
 import { EmptyStatistics } from "./EmptyStatistics";
-import { FirearmFilter, PeriodFilter } from "./filters";
+import { FirearmSelector, PeriodFilter } from "./filters";
 import { SpendingSection } from "./SpendingSection";
 
 export const StatisticsScreen = () => {
@@ -63,7 +63,7 @@ export const StatisticsScreen = () => {
     <StackScreen title="Statistics">
       <PeriodFilter period={period} onChange={selectPeriod} />
       <ScrollView {...PAGE_SCROLL_PROPS}>
-        <FirearmFilter firearms={statistics.firearms} firearm={firearm} onChange={setFirearmId} />
+        <FirearmSelector firearms={statistics.firearms} firearm={firearm} onChange={setFirearmId} />
         {report ? (
           // The key resets the selected chart step, month and day when a filter changes.
           <ActivitySections

@@ -13,7 +13,7 @@ import { formatDate } from "../../utils/format-date";
 import { formatQuantity, formatRounds } from "../../utils/format-number";
 
 import { formatBucketRange, formatCost } from "./format-statistics";
-import { CHART_HEIGHT, StepChart } from "./StepChart";
+import { CHART_HEIGHT, RunningTotalPlot } from "./RunningTotalPlot";
 import { Stepper, StepperLabel } from "./Stepper";
 
 const METRIC_LABELS = { rounds: "Rounds", cost: "Cost" };
@@ -92,7 +92,7 @@ export const TimelineSection = ({ report, firearmId, currency }: Props) => {
           >
             <View className="pointer-events-none" style={{ height: CHART_HEIGHT }}>
               {width > 0 && (
-                <StepChart
+                <RunningTotalPlot
                   values={values}
                   selectedIndex={buckets.indexOf(selectedBucket)}
                   width={width}

@@ -53,7 +53,7 @@ const toOption = (firearm: FirearmIdentity) => ({
   ),
 });
 
-export const FirearmFilter = ({ firearms, firearm, onChange }: FirearmProps) => {
+export const FirearmSelector = ({ firearms, firearm, onChange }: FirearmProps) => {
   const name = firearm ? getFirearmName(firearm) : ALL_FIREARMS_LABEL;
 
   const selectFirearm = async () => {

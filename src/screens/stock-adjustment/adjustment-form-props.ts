@@ -1,8 +1,8 @@
-import type { AdjustmentFormData, AdjustmentKey } from "../../services/ammo/stock-service";
+import type { AdjustmentFormContext, AdjustmentKey } from "../../services/ammo/stock-service";
 
 export type AdjustmentFormProps = {
   title: string;
   adjustmentKey: AdjustmentKey;
-  data: AdjustmentFormData;
+  data: AdjustmentFormContext;
   onDone: (resultMessage: string) => void;
 };

@@ -18,7 +18,7 @@ import { countSessionsByLine, sumLotRounds } from "../../database/tables/session
 import { listSessionsByLine } from "../../database/tables/sessions";
 import { type CaliberGroup, groupLotsByCaliber } from "../../domain/ammo-lot";
 import { type CostTotal, getStockValue, sumCosts } from "../../domain/cost";
-import { estimateDaysLeft, PACE_DAY_COUNT } from "../../domain/stock-forecast";
+import { estimateDaysLeft, USAGE_WINDOW_DAYS } from "../../domain/stock-forecast";
 import type { AmmoAdjustment } from "../../types/records";
 import type { AdjustmentLogEntry, AmmoLotWithStock, SessionWithLines } from "../../types/views";
 import type { AmmoLotInput } from "../../validation/ammo-forms";
@@ -45,7 +45,7 @@ export type AmmoDetail = {
   sessions: SessionWithLines[];
 };
 
-export type AmmoFormData = {
+export type AmmoFormContext = {
   lot: AmmoLotWithStock | null;
   firstReceipt: AmmoAdjustment | null;
   firearmCalibers: string[];
@@ -70,11 +70,14 @@ export const createAmmoService = ({ database, clock, crypto, limits }: ServiceCo
       if (!lot) {
         return null;
       }
-      const paceStart = subDays(clock.now(), PACE_DAY_COUNT).getTime();
+      const usageWindowStart = subDays(clock.now(), USAGE_WINDOW_DAYS).getTime();
       return {
         lot,
         roundsFired: await sumLotRounds(sql, id),
-        daysLeft: estimateDaysLeft(lot.quantityOnHand, await sumLotRounds(sql, id, paceStart)),
+        daysLeft: estimateDaysLeft(
+          lot.quantityOnHand,
+          await sumLotRounds(sql, id, usageWindowStart),
+        ),
         totalPaid: sumCosts(await listReceiptCosts(sql, id)),
         currency: await getCurrency(sql),
         sessionCount: await countSessionsByLine(sql, "lotId", id),
@@ -84,7 +87,7 @@ export const createAmmoService = ({ database, clock, crypto, limits }: ServiceCo
       };
     }),
 
-  loadAmmoForm: (id: string): Promise<AmmoFormData> =>
+  loadAmmoForm: (id: string): Promise<AmmoFormContext> =>
     database.read(async (sql) => {
       const lot = await findAmmoLot(sql, id);
       return {

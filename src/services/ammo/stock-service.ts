@@ -14,7 +14,7 @@ import { assertCorrectionAllowed, requireAmmoLot, writeReceipt } from "./write-s
 
 export type AdjustmentKey = { lotId: string; adjustmentId: string };
 
-export type AdjustmentFormData = {
+export type AdjustmentFormContext = {
   lot: AmmoLotWithStock;
   adjustment: AmmoAdjustment | null;
   currency: string;
@@ -22,13 +22,13 @@ export type AdjustmentFormData = {
 
 /** Returns the change in the lot's balance when `quantity` is saved as the recount. */
 export const getRecountChange = (
-  { lot, adjustment }: Omit<AdjustmentFormData, "currency">,
+  { lot, adjustment }: Omit<AdjustmentFormContext, "currency">,
   quantity: number,
 ): number => quantity - (adjustment?.countedQuantity ?? lot.balance);
 
 /** Receipts and recounts. Each write resolves with the lot as it is afterwards. */
 export const createStockService = ({ database, clock }: ServiceContext) => ({
-  loadAdjustmentForm: (key: AdjustmentKey): Promise<AdjustmentFormData | null> =>
+  loadAdjustmentForm: (key: AdjustmentKey): Promise<AdjustmentFormContext | null> =>
     database.read(async (sql) => {
       const lot = await findAmmoLot(sql, key.lotId);
       const adjustment = await findAdjustment(sql, key.adjustmentId);

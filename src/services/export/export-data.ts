@@ -3,8 +3,8 @@ import {
   getIdsInScope,
   type LineRow,
   listEventsInScope,
+  listExportedSessions,
   listPhotosInScope,
-  listSessionsInScope,
   type PhotoRow,
   type SessionRow,
 } from "../../database/export-queries";
@@ -91,7 +91,7 @@ const readSessions = async (
     };
   };
 
-  return (await listSessionsInScope(sql, scope)).map(
+  return (await listExportedSessions(sql, scope)).map(
     ({ id, startedAt, location, notes, lines }) => ({
       id,
       startedAt,

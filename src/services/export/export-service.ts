@@ -21,7 +21,7 @@ import { type ExportData, readExportData } from "./export-data";
 import { buildPdfHtml } from "./pdf/pdf-html";
 import { encodePhotos } from "./pdf/pdf-photos";
 
-export type ExportFormData = { firearms: Firearm[]; isLogEmpty: boolean };
+export type ExportFormContext = { firearms: Firearm[]; isLogEmpty: boolean };
 
 export const isScopeEmpty = (counts: ExportCounts): boolean =>
   Object.values(counts).every((count) => count === 0);
@@ -64,7 +64,7 @@ export const createExportService = (context: ServiceContext) => {
   };
 
   return {
-    loadExportForm: (): Promise<ExportFormData> =>
+    loadExportForm: (): Promise<ExportFormContext> =>
       database.read(async (sql) => ({
         firearms: sortFirearms(await listFirearms(sql)),
         isLogEmpty: isScopeEmpty(await countRecordsInScope(sql, { kind: "all" })),

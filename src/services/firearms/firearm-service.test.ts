@@ -2,6 +2,7 @@ import { createStockedLog } from "../../../test/support/stocked-log";
 import {
   createTestServices,
   getTotalRounds,
+  saveEvent,
   saveFirearm,
   saveSession,
   selectRows,
@@ -53,4 +54,15 @@ it("raises updatedAt when the clock has gone backwards", async () => {
   expect((await services.firearms.loadFirearmForm(firearm.id)).firearm.updatedAt).toBe(
     updatedAt + 1,
   );
+});
+
+it("clears the maintenance notes of a deleted firearm", async () => {
+  const { services, firearm } = await createStockedLog();
+  await saveEvent(services, { firearmId: firearm.id, notes: "Returned under serial ABC123" });
+
+  await services.firearms.deleteFirearm(firearm.id);
+
+  expect(await selectRows(services, "SELECT notes FROM maintenanceEvents")).toEqual([
+    { notes: "" },
+  ]);
 });

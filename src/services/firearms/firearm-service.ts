@@ -5,6 +5,7 @@ import {
   updateDisposition,
 } from "../../database/tables/firearms";
 import {
+  clearFirearmEventNotes,
   countFirearmEvents,
   getLastCleanings,
   listFirearmEvents,
@@ -35,7 +36,7 @@ import type { ServiceContext } from "../service-context";
 
 import { writeFirearm } from "./write-firearm";
 
-export type FirearmListItem = {
+export type FirearmOverview = {
   firearm: FirearmWithRounds;
   lastCleaning: LastCleaning | null;
   /** The most urgent state among its reminders, when one needs attention. */
@@ -54,14 +55,14 @@ export type FirearmDetail = {
   sessions: SessionWithLines[];
 };
 
-export type FirearmFormData = {
+export type FirearmFormContext = {
   firearm: FirearmWithRounds | null;
   photos: PhotoFields[];
   currency: string;
 };
 
 export const createFirearmService = ({ database, clock, files, limits }: ServiceContext) => ({
-  loadFirearmList: (): Promise<FirearmListItem[]> =>
+  loadFirearmList: (): Promise<FirearmOverview[]> =>
     database.read(async (sql) => {
       const firearms = sortFirearms(await listFirearms(sql));
       const lastCleanings = await getLastCleanings(
@@ -77,7 +78,7 @@ export const createFirearmService = ({ database, clock, files, limits }: Service
       }));
     }),
 
-  loadFirearmForm: (id: string): Promise<FirearmFormData> =>
+  loadFirearmForm: (id: string): Promise<FirearmFormContext> =>
     database.read(async (sql) => ({
       firearm: await findFirearm(sql, id),
       photos: await listOwnedPhotos(sql, id),
@@ -129,6 +130,7 @@ export const createFirearmService = ({ database, clock, files, limits }: Service
     const removedPaths = await database.write(async (sql) => {
       const now = clock.now();
       await markFirearmDeleted(sql, { id, now });
+      await clearFirearmEventNotes(sql, { id, now });
       return markPhotosDeleted(sql, id, now);
     });
     await deleteUnusedPhotoFiles({ database, files }, removedPaths);

@@ -2,7 +2,7 @@ import { isExists } from "date-fns/isExists";
 
 import type { DateString } from "../../types/records";
 import { getOnlyItem, removeDuplicates } from "../../utils/collections";
-import { toDateString } from "../../utils/dates";
+import { padNumber, toDateString } from "../../utils/dates";
 
 export const DATE_ORDERS = ["monthFirst", "dayFirst"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -35,8 +35,6 @@ const isMonthName = (text: string): boolean => /^[a-z]{3}/.test(text);
 
 const parseMonthIndex = (text: string): number =>
   isMonthName(text) ? MONTH_NAMES.findIndex((name) => name.startsWith(text)) : Number(text) - 1;
-
-const padNumber = (value: number): string => String(value).padStart(2, "0");
 
 const createReadings = (date: DateString | null): DateReadings => ({
   monthFirst: date,

@@ -6,6 +6,7 @@ import {
   saveSession,
   toTimestamp,
 } from "../../../test/support/test-services";
+import { getEventTime } from "../../domain/maintenance";
 
 const loadDetail = ({ services, firearm }) => services.firearms.loadFirearmDetail(firearm.id, 10);
 
@@ -14,16 +15,16 @@ const getRoundsSinceCleaning = async (log) => (await loadDetail(log)).lastCleani
 const logCleaning = ({ services, firearm }, fields = {}) =>
   saveEvent(services, { firearmId: firearm.id, ...fields });
 
-const MARCH_ENTRIES = {
+const MARCH_ENTRY_WRITERS = {
   earlySession: (log) => log.logRounds(300, { startedAt: toTimestamp("2026-03-01T10:00") }),
   cleaning: (log) => logCleaning(log, { date: "2026-03-05" }),
   lateSession: (log) => log.logRounds(100, { startedAt: toTimestamp("2026-03-10T10:00") }),
 };
 
-const createMarchLog = async (entryNames = Object.keys(MARCH_ENTRIES)) => {
+const createMarchLog = async (entryNames = Object.keys(MARCH_ENTRY_WRITERS)) => {
   const log = await createStockedLog();
   for (const name of entryNames) {
-    log[name] = await MARCH_ENTRIES[name](log);
+    log[name] = await MARCH_ENTRY_WRITERS[name](log);
   }
   return log;
 };
@@ -120,4 +121,14 @@ it.each([
   ["time", { time: "12:01" }],
 ])("refuses a future %s", async (field, fields) => {
   await expect(logCleaning(await createStockedLog(), fields)).rejects.toMatchObject({ field });
+});
+
+it("shows no time for a back-dated event after a change of time zone", async () => {
+  setTimeZone("America/Denver");
+  const log = await createStockedLog();
+  await logCleaning(log, { date: "2026-10-10" });
+
+  setTimeZone("Asia/Kathmandu");
+
+  expect(getEventTime((await loadDetail(log)).events[0])).toBeNull();
 });

@@ -10,7 +10,7 @@ import type { MaintenanceInput } from "../../validation/maintenance-forms";
 import { listReminderStatuses } from "../reminders/reminder-statuses";
 import type { ServiceContext } from "../service-context";
 
-export type MaintenanceFormData = {
+export type MaintenanceFormContext = {
   event: MaintenanceEventWithRounds | null;
   firearms: Firearm[];
   reminders: ReminderStatus[];
@@ -18,7 +18,7 @@ export type MaintenanceFormData = {
 };
 
 export const createMaintenanceService = ({ database, clock, limits }: ServiceContext) => ({
-  loadMaintenanceForm: (id: string): Promise<MaintenanceFormData> =>
+  loadMaintenanceForm: (id: string): Promise<MaintenanceFormContext> =>
     database.read(async (sql) => ({
       event: await findEvent(sql, id),
       firearms: sortFirearms(await listFirearms(sql)),

@@ -87,3 +87,14 @@ it("shows a due reminder in the app without notifying when permission is denied"
   expect((await reconcile(services)).listDelivered()).toEqual([]);
   expect((await services.home.loadHome()).dueReminders).toHaveLength(1);
 });
+
+it("treats a refusal as denied although the system would ask again", async () => {
+  const { services } = await createStockedLog();
+  jest
+    .spyOn(services.adapters.notifications, "requestPermission")
+    .mockResolvedValue("undetermined");
+
+  await services.notifications.requestPermissionOnce();
+
+  expect(await services.notifications.loadPermission()).toBe("denied");
+});

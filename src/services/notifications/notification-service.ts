@@ -1,10 +1,17 @@
+import { getDeviceSettings } from "../../database/tables/device-settings";
 import { createNotification, planNotifications } from "../../domain/reminder-notifications";
 import type { ReminderStatus } from "../../domain/reminder-status";
+import type { PermissionState } from "../../types/adapters";
 import { createTaskQueue } from "../../utils/task-queue";
 import { listReminderStatuses } from "../reminders/reminder-statuses";
 import type { ServiceContext } from "../service-context";
 
-export const createNotificationService = ({ database, clock, notifications }: ServiceContext) => {
+export const createNotificationService = ({
+  database,
+  clock,
+  notifications,
+  settings,
+}: ServiceContext) => {
   const enqueueTask = createTaskQueue();
 
   // A notification only repeats what the app shows, so its failure must not fail a save.
@@ -31,14 +38,23 @@ export const createNotificationService = ({ database, clock, notifications }: Se
     }
   };
 
+  // Android keeps reporting "undetermined" after the first refusal.
+  const loadPermission = async (): Promise<PermissionState> => {
+    const permission = await notifications.getPermission();
+    const { hasRequestedNotifications } = await database.read(getDeviceSettings);
+    return permission === "undetermined" && hasRequestedNotifications ? "denied" : permission;
+  };
+
   return {
+    loadPermission,
     /** Brings the pending notifications in line with the data. */
     reconcileSchedule: (): Promise<void> => runBestEffort(reconcileSchedule),
 
     requestPermissionOnce: (): Promise<void> =>
       runBestEffort(async () => {
-        if ((await notifications.getPermission()) === "undetermined") {
+        if ((await loadPermission()) === "undetermined") {
           await notifications.requestPermission();
+          await settings.updateSettings({ hasRequestedNotifications: true });
           await reconcileSchedule();
         }
       }),

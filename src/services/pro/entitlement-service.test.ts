@@ -33,3 +33,14 @@ it.each([
 
   expect(entitlement.isPro()).toBe(expectedPro);
 });
+
+it("leaves the store alone again after a cancelled purchase", async () => {
+  const { entitlement, adapters } = await createTestServices();
+  const getEntitlement = jest.spyOn(adapters.billing, "getEntitlement");
+  adapters.billing.setState("cancelled");
+  await entitlement.buyPro();
+
+  await entitlement.refreshEntitlement();
+
+  expect(getEntitlement).not.toHaveBeenCalled();
+});

@@ -31,7 +31,7 @@ export const createEntitlementService = async ({ billing, clock, secureStore }: 
     return secureStore.setItem("entitlement", JSON.stringify(store.getState()));
   };
 
-  const recordAnswer = (purchaseRef: string | null): Promise<void> =>
+  const saveEntitlement = (purchaseRef: string | null): Promise<void> =>
     updateEntitlement({
       pro: purchaseRef !== null,
       purchaseRef,
@@ -50,15 +50,19 @@ export const createEntitlementService = async ({ billing, clock, secureStore }: 
       const answer = entitlement.hasUsedStore ? await billing.getEntitlement() : null;
       // A purchase that finished during the request is newer than the answer.
       if (answer && store.getState() === entitlement) {
-        await recordAnswer(answer.pro ? answer.purchaseRef : null);
+        await saveEntitlement(answer.pro ? answer.purchaseRef : null);
       }
     },
 
     buyPro: async (): Promise<PurchaseResult["status"]> => {
+      const { hasUsedStore } = store.getState();
+      // Saved first, so that a purchase is found even if the app is killed during the payment.
       await updateEntitlement({ hasUsedStore: true });
       const result = await billing.buy();
       if (result.status === "purchased") {
-        await recordAnswer(result.purchaseRef);
+        await saveEntitlement(result.purchaseRef);
+      } else if (result.status === "cancelled") {
+        await updateEntitlement({ hasUsedStore });
       }
       return result.status;
     },
@@ -66,7 +70,7 @@ export const createEntitlementService = async ({ billing, clock, secureStore }: 
     restorePro: async (): Promise<RestoreResult["status"]> => {
       const result = await billing.restore();
       if (result.status === "restored") {
-        await recordAnswer(result.purchaseRef);
+        await saveEntitlement(result.purchaseRef);
       }
       return result.status;
     },

@@ -10,7 +10,7 @@ import type { ServiceContext } from "../service-context";
 
 import { listReminderStatuses } from "./reminder-statuses";
 
-export type ReminderFormData = {
+export type ReminderFormContext = {
   firearm: Firearm;
   status: ReminderStatus | null;
   suggestions: CatalogSchedule[];
@@ -45,7 +45,7 @@ export const createReminderService = (
     );
 
   return {
-    loadReminderForm: (firearmId: string, id: string): Promise<ReminderFormData | null> =>
+    loadReminderForm: (firearmId: string, id: string): Promise<ReminderFormContext | null> =>
       database.read(async (sql) => {
         const firearm = await findFirearm(sql, firearmId);
         if (!firearm) {

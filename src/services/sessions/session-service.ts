@@ -5,11 +5,12 @@ import { listOwnedPhotos, markPhotosDeleted } from "../../database/tables/photos
 import { getCurrency } from "../../database/tables/preferences";
 import { getLastUsedLotIds, sumRoundsByMonth } from "../../database/tables/session-lines";
 import { findSession, listRecentLocations, listSessions } from "../../database/tables/sessions";
-import { type CostTotal, getRoundsCost, sumCosts } from "../../domain/cost";
+import type { CostTotal } from "../../domain/cost";
 import { getMonthRange, listRecentMonths } from "../../domain/date-rules";
 import { sortFirearms } from "../../domain/firearm";
 import { isDue, type ReminderStatus } from "../../domain/reminder-status";
 import type { LineOptions } from "../../domain/session-lines";
+import { sumLineCosts } from "../../domain/statistics/spending";
 import type { PhotoFields } from "../../types/records";
 import type { MonthlyRounds, SessionWithLines } from "../../types/views";
 import { groupBy } from "../../utils/collections";
@@ -34,7 +35,7 @@ export type SessionDetail = SessionWithLines & {
   currency: string;
 };
 
-export type SessionFormData = LineOptions & {
+export type SessionFormContext = LineOptions & {
   photos: PhotoFields[];
   session: SessionWithLines | null;
   recentLocations: string[];
@@ -65,18 +66,16 @@ export const createSessionService = (
         return null;
       }
       const lots = await listSessionLots(sql, id);
-      const lineCosts = session.lines.map(({ lotId, rounds }) =>
-        getRoundsCost(rounds, lots.find((lot) => lot.id === lotId)?.costPerRound ?? null),
-      );
+      const costsPerRound = new Map(lots.map((lot) => [lot.id, lot.costPerRound]));
       return {
         ...session,
         photos: await listOwnedPhotos(sql, id),
-        cost: sumCosts(lineCosts),
+        cost: sumLineCosts(session.lines, costsPerRound),
         currency: await getCurrency(sql),
       };
     }),
 
-  loadSessionForm: (id: string): Promise<SessionFormData> =>
+  loadSessionForm: (id: string): Promise<SessionFormContext> =>
     database.read(async (sql) => ({
       session: await findSession(sql, id),
       photos: await listOwnedPhotos(sql, id),

@@ -1,12 +1,17 @@
 import type { RecordWrite } from "../../database/record-writes";
 import { updateDeductionTimes, upsertAdjustment } from "../../database/tables/ammo-adjustments";
 import { replaceSessionLines } from "../../database/tables/session-lines";
-import { findSession, markSessionDeleted, upsertSession } from "../../database/tables/sessions";
+import {
+  findSession,
+  markSessionDeleted,
+  updateSession,
+  upsertSession,
+} from "../../database/tables/sessions";
 import { assertSessionStartAllowed } from "../../domain/date-rules";
 import { getStockDeltas } from "../../domain/inventory";
 import type { SqlExecutor } from "../../types/adapters";
 import type { CryptoAdapter } from "../../types/crypto";
-import type { SessionInput } from "../../validation/session-form";
+import type { SessionInput, SessionLineInput } from "../../validation/session-form";
 
 import { validateLines } from "./validate-lines";
 
@@ -24,6 +29,9 @@ const writeAdjustments = async (
   }
 };
 
+const serializeLines = (lines: SessionLineInput[]): string =>
+  JSON.stringify(lines, ["id", "firearmId", "lotId", "rounds"]);
+
 /** Writing the same input again changes no count, so a repeated save is harmless. */
 export const writeSession = async (
   sql: SqlExecutor,
@@ -36,7 +44,11 @@ export const writeSession = async (
   const savedLines = saved?.lines ?? [];
   const validatedLines = await validateLines(sql, lines, savedLines);
 
-  await upsertSession(sql, write, fields);
+  if (saved && serializeLines(savedLines) !== serializeLines(lines)) {
+    await updateSession(sql, write, fields);
+  } else {
+    await upsertSession(sql, write, fields);
+  }
   await replaceSessionLines(sql, write.id, validatedLines);
   const deltas = getStockDeltas(savedLines, lines);
   await writeAdjustments(sql, write, { deltas, reason: saved ? "sessionEdit" : "session" }, crypto);

@@ -16,7 +16,7 @@ import {
 import { type Consistency, getConsistency } from "../../domain/statistics/consistency";
 import { getIntensityThresholds, type IntensityThresholds } from "../../domain/statistics/heat-map";
 import { getDisplayRange } from "../../domain/statistics/period";
-import { rankCalibers, rankFirearms, type RankingEntry } from "../../domain/statistics/rankings";
+import { rankCalibers, type RankedTotal, rankFirearms } from "../../domain/statistics/rankings";
 import type { SqlExecutor } from "../../types/adapters";
 import type { Timestamp } from "../../types/records";
 import type { ActivityBucket, FirearmIdentity, StatisticsScope } from "../../types/statistics";
@@ -26,7 +26,7 @@ export type Timeline = { unit: BucketUnit; buckets: ActivityBucket[] };
 
 export type HeatMap = { months: ActivityBucket[]; thresholds: IntensityThresholds };
 
-export type Rankings = { firearms: RankingEntry[]; calibers: RankingEntry[] };
+export type Rankings = { firearms: RankedTotal[]; calibers: RankedTotal[] };
 
 export type ActivityReport = {
   range: TimeRange;

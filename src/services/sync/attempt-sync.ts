@@ -61,7 +61,9 @@ export const attemptSync = async (
     return;
   }
   if (outcome === "removed") {
-    await store.saveMembership({ state: "removed", code: membership.secrets.code });
+    await store
+      .saveMembership({ state: "removed", code: membership.secrets.code }, membership)
+      .catch(() => store.setState({ outcome: "error", progress: null }));
     return;
   }
   store.setState({ outcome, progress: null });

@@ -2,8 +2,10 @@ import { generateLog } from "../../../dev/sample-logs/generate-log";
 import { insertLog } from "../../../dev/sample-logs/insert-log";
 import { createSyncedPhones, readAllRecords } from "../../../test/support/synced-phones";
 import {
+  changeFirstLine,
   createDraftPhoto,
   listPhotoFiles,
+  saveAmmoLot,
   saveEvent,
   saveFirearm,
   saveRecount,
@@ -113,6 +115,28 @@ it.each([
     expect(await listPhotoFiles(first)).toHaveLength(expectedCount);
   },
 );
+
+it("keeps a corrected receipt when the other phone edits only the lot's notes", async () => {
+  const phones = await createSyncedPhones({ quantity: 5_000 });
+  await saveAmmoLot(phones.first, { ...phones.lot, quantity: 500 });
+  phones.second.adapters.clock.advanceBy(60_000);
+
+  await saveAmmoLot(phones.second, { ...phones.lot, notes: "Top shelf" });
+  await phones.syncBoth();
+
+  await expectStockOnBoth(phones, { quantityOnHand: 500, notes: "Top shelf" });
+});
+
+it("syncs an edit that changes only a session's rounds", async () => {
+  const phones = await createSyncedPhones({ quantity: 500 });
+  const session = await phones.logRounds(phones.first, 150);
+  await phones.syncBoth();
+
+  await saveSession(phones.first, changeFirstLine(session, { rounds: 100 }));
+  await phones.syncBoth();
+
+  await expectStockOnBoth(phones, { quantityOnHand: 400 });
+});
 
 it("syncs the currency", async () => {
   const { first, second, syncBoth } = await createSyncedPhones();

@@ -12,8 +12,7 @@ import type { SyncRun } from "./sync-run";
 type Pull = {
   /** The `updatedAt` of each authentic record that was pulled, by id. */
   serverTimes: Map<string, Timestamp>;
-  /** The server's counter is below the cursor, as after a restore from a backup. */
-  isServerBehind: boolean;
+  latestVersion: number;
 };
 
 /** Commits a page together with its cursor. Resolves with the page's authentic records. */
@@ -28,10 +27,11 @@ const applyPage = async (
   const records = decrypted.filter((record) => record !== null);
 
   const removedPaths = await run.database.write(async (sql) => {
-    const { skippedRecordCount } = await getSyncState(sql);
+    const state = await getSyncState(sql);
     await updateSyncState(sql, {
-      lastPulledVersion: cursor,
-      skippedRecordCount: skippedRecordCount + decrypted.length - records.length,
+      // A full pull rereads old pages, and must not cost the cursor if it is interrupted.
+      lastPulledVersion: Math.max(state.lastPulledVersion, cursor),
+      skippedRecordCount: state.skippedRecordCount + decrypted.length - records.length,
     });
     return mergeRecords(sql, records, "server");
   }, "sync");
@@ -39,34 +39,50 @@ const applyPage = async (
   return records;
 };
 
-export const pullChanges = async (run: SyncRun): Promise<Pull> => {
+const pullPages = async (run: SyncRun, since: number): Promise<Pull> => {
   const serverTimes = new Map<string, Timestamp>();
-  let cursor = (await run.database.read(getSyncState)).lastPulledVersion;
+  let cursor = since;
 
   for (;;) {
-    const page = await run.callApi((api) => api.getChanges(run.vault, cursor));
-    const nextCursor = page.records.at(-1)?.version ?? cursor;
+    const { records, hasMore, latestVersion } = await run.callApi((api) =>
+      api.getChanges(run.vault, cursor),
+    );
+    const nextCursor = records.at(-1)?.version ?? cursor;
     if (nextCursor <= cursor) {
-      return { serverTimes, isServerBehind: page.latestVersion < cursor };
+      return { serverTimes, latestVersion };
     }
     cursor = nextCursor;
-    for (const { data } of await applyPage(run, page.records, cursor)) {
+    for (const { data } of await applyPage(run, records, cursor)) {
       serverTimes.set(data.id, data.updatedAt);
     }
-    if (!page.hasMore) {
-      return { serverTimes, isServerBehind: false };
+    if (!hasMore) {
+      return { serverTimes, latestVersion };
     }
-    run.onProgress({ label: "Downloading", ratio: cursor / page.latestVersion });
+    run.onProgress({ label: "Downloading", ratio: cursor / latestVersion });
+  }
+};
+
+/** A server whose counter is below the cursor was restored from a backup, so a full sync falls due. */
+export const pullNewRecords = async (run: SyncRun): Promise<void> => {
+  const { lastPulledVersion } = await run.database.read(getSyncState);
+  const { latestVersion } = await pullPages(run, lastPulledVersion);
+  if (latestVersion < lastPulledVersion) {
+    await run.database.write(
+      (sql) => updateSyncState(sql, { lastPulledVersion: 0, lastFullSyncAt: null }),
+      "sync",
+    );
   }
 };
 
 /** Pulls from version 0, then queues whatever the server lacks or holds in an older version. */
-export const pullEverything = async (run: SyncRun): Promise<void> => {
-  // With lastFullSyncAt cleared, an interrupted full sync starts again as a full one.
-  const restartedState = { lastPulledVersion: 0, lastFullSyncAt: null, skippedRecordCount: 0 };
-  await run.database.write((sql) => updateSyncState(sql, restartedState), "sync");
+export const pullAllRecords = async (run: SyncRun): Promise<void> => {
+  // With lastFullSyncAt cleared, an interrupted full sync is attempted again.
+  await run.database.write(
+    (sql) => updateSyncState(sql, { lastFullSyncAt: null, skippedRecordCount: 0 }),
+    "sync",
+  );
 
-  const { serverTimes } = await pullChanges(run);
+  const { serverTimes } = await pullPages(run, 0);
 
   await run.database.write(async (sql) => {
     const missingVersions = (await listRecordVersions(sql)).filter(

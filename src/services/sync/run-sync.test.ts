@@ -93,3 +93,61 @@ it("pulls a page again after its commit failed", async () => {
 
   expect(await getQuantityOnHand(second, lot)).toBe(350);
 });
+
+it("takes the newer version that reached the server between its pull and its push", async () => {
+  const { server, first, second, firearm } = await createSyncedPhones();
+  await saveFirearm(first, { ...firearm, nickname: "Older" });
+  second.adapters.clock.advanceBy(60_000);
+  await saveFirearm(second, { ...firearm, nickname: "Newer" });
+  const { putRecords } = server;
+  jest.spyOn(server, "putRecords").mockImplementationOnce(async (...args) => {
+    await syncInOrder(second);
+    return putRecords(...args);
+  });
+
+  await syncInOrder(first);
+
+  expect((await first.firearms.loadFirearmForm(firearm.id)).firearm.nickname).toBe("Newer");
+});
+
+it("uploads nothing after the phone leaves the vault during a pull", async () => {
+  const { server, first, logRounds } = await createSyncedPhones();
+  const session = await logRounds(first, 10);
+  const { getChanges } = server;
+  jest.spyOn(server, "leaveVault").mockResolvedValue({ ok: false, problem: "unreachable" });
+  jest.spyOn(server, "getChanges").mockImplementationOnce(async (...args) => {
+    await first.sync.leaveVault();
+    return getChanges(...args);
+  });
+
+  await syncInOrder(first);
+
+  expect(getVault(server).records.has(session.id)).toBe(false);
+});
+
+it("uploads new records although the full pull fails", async () => {
+  const { server, second, logRounds } = await createSyncedPhones();
+  const session = await logRounds(second, 10);
+  const { getChanges } = server;
+  jest
+    .spyOn(server, "getChanges")
+    .mockImplementation(async (device, since) =>
+      since === 0 ? { ok: false, problem: "unreachable" } : getChanges(device, since),
+    );
+
+  await second.sync.requestSync("full");
+
+  expect(getVault(server).records.has(session.id)).toBe(true);
+});
+
+it("splits an upload of large records into several requests", async () => {
+  const { server, first, logRounds } = await createSyncedPhones();
+  await Promise.all(
+    Array.from({ length: 100 }, () => logRounds(first, 1, { notes: "x".repeat(5_000) })),
+  );
+  const putRecords = jest.spyOn(server, "putRecords");
+
+  await syncInOrder(first);
+
+  expect(putRecords.mock.calls.map(([, records]) => records.length)).toEqual([50, 50]);
+});

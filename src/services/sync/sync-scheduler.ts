@@ -30,8 +30,10 @@ export const createSyncScheduler = (context: ServiceContext, store: SyncStore) =
       }
     });
 
+  const isMember = (): boolean => store.getState().membership.state === "member";
+
   const syncPendingChanges = async (): Promise<void> => {
-    if ((await database.read(listDirtyVersions)).length > 0) {
+    if (isMember() && (await database.read(listDirtyVersions)).length > 0) {
       await requestSync();
     }
   };
@@ -39,7 +41,7 @@ export const createSyncScheduler = (context: ServiceContext, store: SyncStore) =
   const start = (): (() => void) => {
     isStarted = true;
     const unsubscribeFromCommits = database.subscribeToCommits((origin) => {
-      if (origin === "local" && store.getState().membership.state === "member") {
+      if (origin === "local" && isMember()) {
         clearTimeout(debounceTimeout);
         debounceTimeout = setTimeout(() => void syncPendingChanges(), DEBOUNCE_MS);
       }
@@ -59,5 +61,5 @@ export const createSyncScheduler = (context: ServiceContext, store: SyncStore) =
     };
   };
 
-  return { start, requestSync };
+  return { start, requestSync, syncPendingChanges };
 };

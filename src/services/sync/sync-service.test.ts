@@ -103,3 +103,11 @@ it.each([
 
   expect(server.errorCodes).toEqual(expectedCodes);
 });
+
+it("removes the phone from the vault when all data is deleted", async () => {
+  const { server, first } = await createSyncedPhones();
+
+  await first.deleteAllData();
+
+  expect([...server.vaults.values()][0].deviceIds.size).toBe(1);
+});

@@ -44,6 +44,7 @@ export const createSyncService = async (context: ServiceContext) => {
     store,
     startScheduling: scheduler.start,
     requestSync: scheduler.requestSync,
+    syncPendingChanges: scheduler.syncPendingChanges,
 
     loadSyncSummary: (): Promise<SyncSummary> =>
       database.read(async (sql) => ({

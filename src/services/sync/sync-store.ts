@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import type { SyncOutcome, SyncStatus } from "../../domain/sync-status";
 import type { SecureStoreAdapter } from "../../types/adapters";
 import type { Progress } from "../../types/progress";
+import { createTaskQueue } from "../../utils/task-queue";
 
 import type { VaultSecrets } from "./vault-registration";
 
@@ -36,12 +37,19 @@ export const createSyncStore = async (secureStore: SecureStoreAdapter) => {
     progress: null,
   }));
 
-  const saveMembership = async (membership: Membership): Promise<void> => {
-    await (membership.state === "none"
-      ? secureStore.deleteItem("vault")
-      : secureStore.setItem("vault", JSON.stringify(membership)));
-    store.setState({ membership, outcome: "idle", progress: null });
-  };
+  const enqueueTask = createTaskQueue();
+
+  /** With `expected`, does nothing when another change has replaced that membership first. */
+  const saveMembership = (membership: Membership, expected?: Membership): Promise<void> =>
+    enqueueTask(async () => {
+      if (expected && store.getState().membership !== expected) {
+        return;
+      }
+      await (membership.state === "none"
+        ? secureStore.deleteItem("vault")
+        : secureStore.setItem("vault", JSON.stringify(membership)));
+      store.setState({ membership, outcome: "idle", progress: null });
+    });
 
   return { ...store, saveMembership };
 };

@@ -33,17 +33,18 @@ export const restoreTransferFile = async (
   const { database, crypto, files, limits } = context;
   const records = await readRecords(file, onProgress);
   const localPhotos = await database.read(listAllPhotos);
-  const localPhotoIds = new Set(localPhotos.map(({ id }) => id));
+  const localPaths = new Map(localPhotos.map((photo) => [photo.id, photo.localPath]));
   const photos = file.manifest.photos.map((photo) => ({
     ...photo,
-    localPath: getPhotoPath(crypto.createUuid()),
+    localPath: localPaths.get(photo.id) ?? getPhotoPath(crypto.createUuid()),
   }));
   const presentPhotos = photos.filter(isPresentPhoto);
 
   try {
-    for (const [photoIndex, { id, localPath }] of presentPhotos.entries()) {
+    for (const [photoIndex, { localPath }] of presentPhotos.entries()) {
       onProgress?.({ label: "Copying photos", ratio: photoIndex / presentPhotos.length });
-      if (!localPhotoIds.has(id)) {
+      // This also replaces the missing file of a known photo.
+      if ((await files.getFileSize(localPath)) === null) {
         await files.writeFile(
           localPath,
           await file.readEntry(1 + file.manifest.batchCount + photoIndex),

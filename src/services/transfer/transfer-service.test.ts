@@ -65,13 +65,40 @@ it("restores every record of a log beyond the free limits on a fresh install", a
   expect(await readAllRecords(freshPhone)).toEqual(await readAllRecords(services));
 });
 
-it("restores photos in order, and doubles nothing when repeated", async () => {
-  const { freshPhone, bytes, session, lot } = await createSavedLog();
+it("restores photos in order", async () => {
+  const { freshPhone, bytes, session } = await createSavedLog();
 
-  await restoreFile(freshPhone, bytes);
   await restoreFile(freshPhone, bytes);
 
   expect(await readPhotoContents(freshPhone, session)).toEqual(["first", "second"]);
+});
+
+it("replaces the missing file of a known photo", async () => {
+  const { services, bytes, session } = await createSavedLog();
+  await services.adapters.files.deleteFile(session.photos[0].localPath);
+
+  await restoreFile(services, bytes);
+
+  expect(await readPhotoContents(services, session)).toEqual(["first", "second"]);
+});
+
+it("keeps the photos of a session whose deletion in the file is older than its edit", async () => {
+  const { services, freshPhone, bytes, session } = await createSavedLog();
+  await restoreFile(freshPhone, bytes);
+  await freshPhone.sessions.deleteSession(session.id);
+  services.adapters.clock.advanceBy(60_000);
+  await saveSession(services, { ...session, notes: "Windy" });
+
+  await restoreFile(services, await saveFile(freshPhone));
+
+  expect(await readPhotoContents(services, session)).toEqual(["first", "second"]);
+});
+
+it("doubles nothing when repeated", async () => {
+  const { freshPhone, bytes, lot } = await createSavedLog();
+
+  await restoreFile(freshPhone, bytes);
+  await restoreFile(freshPhone, bytes);
   expect(await listPhotoFiles(freshPhone)).toHaveLength(2);
   expect(await getQuantityOnHand(freshPhone, lot)).toBe(350);
 });

@@ -57,9 +57,9 @@ export const createTransferService = (context: ServiceContext) => {
     /** Whether Home should suggest saving a copy, for a log that is in no vault. */
     loadIsCopyDue: async (): Promise<boolean> => {
       const { transferFileSavedAt, copyNoticeDismissedAt } = await database.read(getDeviceSettings);
-      const quietSince = Math.max(transferFileSavedAt ?? 0, copyNoticeDismissedAt ?? 0);
+      const noticeSuppressedAt = Math.max(transferFileSavedAt ?? 0, copyNoticeDismissedAt ?? 0);
       return (
-        clock.now() - quietSince >= NOTICE_INTERVAL_MS &&
+        clock.now() - noticeSuppressedAt >= NOTICE_INTERVAL_MS &&
         (await limits.loadUsage()).entries >= NOTICE_MIN_ENTRY_COUNT
       );
     },

@@ -1,7 +1,7 @@
 import { concatBytes } from "@noble/hashes/utils.js";
 
 import { listRecordVersions, readPortableRecords } from "../../database/portable/portable-records";
-import { listAllPhotos } from "../../database/tables/photos";
+import { listTransferablePhotos } from "../../database/tables/photos";
 import type { FileAdapter, StoragePath } from "../../types/files";
 import type { ProgressListener } from "../../types/progress";
 import type { Photo } from "../../types/records";
@@ -42,7 +42,7 @@ export const writeTransferFile = async (
 
   const snapshot = await database.read(async (sql) => ({
     records: await readPortableRecords(sql, await listRecordVersions(sql)),
-    photos: await listAllPhotos(sql),
+    photos: await listTransferablePhotos(sql),
     counts: await getUsage(sql),
   }));
   const photos = await excludeMissingFiles(files, snapshot.photos);

@@ -18,7 +18,7 @@ const listRunningTotals = (values: number[]): number[] => {
 type Props = { values: number[]; selectedIndex: number; width: number };
 
 /** Draws the running total of `values`, with each step in the middle of its column. */
-export const StepChart = ({ values, selectedIndex, width }: Props) => {
+export const RunningTotalPlot = ({ values, selectedIndex, width }: Props) => {
   const patternId = useId();
   const totals = listRunningTotals(values);
   const maxTotal = Math.max(1, ...totals);

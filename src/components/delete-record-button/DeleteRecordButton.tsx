@@ -2,7 +2,7 @@ import { runAction } from "../../hooks/run-action";
 import { Button } from "../button/Button";
 import { requestConfirmation } from "../dialog/request-confirmation";
 
-export type DeleteButtonProps = {
+export type DeleteRecordButtonProps = {
   label: string;
   question: string;
   /** What will happen to counts and history. */
@@ -11,13 +11,13 @@ export type DeleteButtonProps = {
   onDeleted: () => void;
 };
 
-export const DeleteButton = ({
+export const DeleteRecordButton = ({
   label,
   question,
   consequence,
   onDelete,
   onDeleted,
-}: DeleteButtonProps) => {
+}: DeleteRecordButtonProps) => {
   const confirmAndDelete = async () => {
     const isConfirmed = await requestConfirmation({
       title: question,
