@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, type Theme } from "@react-navigation/na
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { dismissOverlay } from "../hooks/overlay-store";
+import { blockTouchesBriefly } from "../hooks/touch-block-store";
 import { AmmoDetailScreen } from "../screens/ammo-detail/AmmoDetailScreen";
 import { AmmoFormScreen } from "../screens/ammo-form/AmmoFormScreen";
 import { BackupScreen } from "../screens/backup/BackupScreen";
@@ -47,7 +48,10 @@ const PHOTO_VIEWER_OPTIONS = { animation: "fade", fullScreenGestureEnabled: fals
 export const RootNavigator = () => (
   // A sheet or dialog belongs to the screen that opened it.
   <NavigationContainer theme={THEME} onStateChange={dismissOverlay}>
-    <Stack.Navigator screenOptions={{ headerShown: false, title: "RangeTally" }}>
+    <Stack.Navigator
+      screenListeners={{ focus: blockTouchesBriefly }}
+      screenOptions={{ headerShown: false, title: "RangeTally" }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="FirearmDetail" component={FirearmDetailScreen} />
       <Stack.Screen name="FirearmForm" component={FirearmFormScreen} />

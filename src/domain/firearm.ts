@@ -1,4 +1,4 @@
-import type { Disposition, Firearm, FirearmType } from "../types/records";
+import type { DateString, Disposition, Firearm, FirearmType } from "../types/records";
 import { compareNames } from "../utils/compare-names";
 import { formatDate } from "../utils/format-date";
 import { matchesQuery } from "../utils/search-text";
@@ -24,6 +24,9 @@ export const DISPOSITION_LABELS: Record<Disposition, string> = {
 
 export const isOwned = (firearm: Pick<Firearm, "disposition">): boolean =>
   firearm.disposition === null;
+
+export const isOwnedOn = ({ dispositionOn }: Firearm, date: DateString): boolean =>
+  dispositionOn === null || date <= dispositionOn;
 
 export const formatDisposition = ({ disposition, dispositionOn }: Firearm): string | null =>
   disposition && dispositionOn && `${DISPOSITION_LABELS[disposition]} ${formatDate(dispositionOn)}`;

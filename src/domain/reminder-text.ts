@@ -11,7 +11,7 @@ export const formatProgress = (progress: ReminderProgress): string => {
   const remaining = progress.interval - progress.elapsed;
   if (progress.unit === "round") {
     const count = formatElapsed(progress);
-    const difference = `${formatCount(Math.abs(remaining))} ${remaining > 0 ? "left" : "over"}`;
+    const difference = `${formatCount(Math.abs(remaining))}\u00a0${remaining > 0 ? "left" : "over"}`;
     return remaining === 0 ? count : `${count} · ${difference}`;
   }
   if (remaining === 0) {

@@ -34,16 +34,15 @@ export const listCompatibleLots = (options: LineOptions, firearmId: string): Amm
   return firearm ? options.lots.filter((lot) => acceptsCaliber(firearm, lot.caliber)) : [];
 };
 
-/** Picks the preferred lot while it has stock, or the only candidate. Otherwise the owner chooses. */
-export const getDefaultLotId = (
-  options: LineOptions,
-  firearmId: string,
-  preferredLotId = options.lastUsedLotIds.get(firearmId),
-): string | null => {
+export const isCompatibleLot = (options: LineOptions, firearmId: string, lotId: string): boolean =>
+  listCompatibleLots(options, firearmId).some((lot) => lot.id === lotId);
+
+/** Picks the last used lot while it has stock, or the only candidate. Otherwise the owner chooses. */
+export const getDefaultLotId = (options: LineOptions, firearmId: string): string | null => {
   const lots = listCompatibleLots(options, firearmId).filter((lot) => lot.quantityOnHand > 0);
-  const preferredLot = lots.find((lot) => lot.id === preferredLotId);
-  if (preferredLot) {
-    return preferredLot.id;
+  const lastUsedLot = lots.find((lot) => lot.id === options.lastUsedLotIds.get(firearmId));
+  if (lastUsedLot) {
+    return lastUsedLot.id;
   }
   return lots.length > 1 ? UNSELECTED : (lots[0]?.id ?? null);
 };
@@ -55,7 +54,7 @@ export const createLineDraft = (options: LineOptions, requestedFirearmId?: strin
     : { firearmId: UNSELECTED, lotId: UNSELECTED, rounds: "" };
 };
 
-/** Leaves out firearms that are gone, and replaces lots that are gone or empty. */
+/** Leaves out firearms that are gone, and never puts another lot in the place of one. */
 export const repeatLines = (options: LineOptions, lines: SessionLine[]): LineDraft[] =>
   lines
     .filter((line) =>
@@ -63,7 +62,7 @@ export const repeatLines = (options: LineOptions, lines: SessionLine[]): LineDra
     )
     .map(({ firearmId, lotId, rounds }) => ({
       firearmId,
-      lotId: lotId === null ? null : getDefaultLotId(options, firearmId, lotId),
+      lotId: lotId === null || isCompatibleLot(options, firearmId, lotId) ? lotId : UNSELECTED,
       rounds: String(rounds),
     }));
 

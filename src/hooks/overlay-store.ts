@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 
+import { blockTouchesBriefly } from "./touch-block-store";
+
 type Overlay = { content: ReactNode; dismiss: () => void };
 
 export const useOverlayStore = create<{ overlay: Overlay | null }>(() => ({ overlay: null }));
@@ -14,9 +16,11 @@ export const openOverlay = <Result>(
 ): Promise<Result | undefined> => {
   dismissOverlay();
   Keyboard.dismiss();
+  blockTouchesBriefly();
   return new Promise((resolve) => {
     const close = (result?: Result): void => {
       useOverlayStore.setState({ overlay: null });
+      blockTouchesBriefly();
       resolve(result);
     };
     useOverlayStore.setState({

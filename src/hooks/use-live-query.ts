@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useRevisionStore } from "./revision-store";
 import { showToast } from "./toast-store";
@@ -8,7 +8,7 @@ export type QueryResult<Data> =
   { status: "loading" | "error"; data?: undefined } | { status: "ready"; data: Data };
 
 /**
- * Calls `load(...args)` when the screen gains focus, and again after each commit while it has focus.
+ * Calls `load(...args)` while the screen has focus: at first, and whenever its data is stale.
  * The previous data stays on screen during a reload. `args` are compared as JSON.
  */
 export const useLiveQuery = <Args extends unknown[], Data>(
@@ -18,7 +18,8 @@ export const useLiveQuery = <Args extends unknown[], Data>(
   const [result, setResult] = useState<QueryResult<Data>>({ status: "loading" });
   const isFocused = useIsFocused();
   const revision = useRevisionStore((state) => (isFocused ? state.revision : null));
-  const serializedArgs = JSON.stringify(args);
+  const queryKey = revision === null ? null : JSON.stringify([revision, args]);
+  const loadedKeyRef = useRef<string>(null);
 
   const loadResult = useEffectEvent(async (): Promise<QueryResult<Data>> => {
     try {
@@ -34,19 +35,20 @@ export const useLiveQuery = <Args extends unknown[], Data>(
   });
 
   useEffect(() => {
-    if (revision === null) {
+    if (queryKey === null || queryKey === loadedKeyRef.current) {
       return;
     }
     let isCurrent = true;
     void loadResult().then((nextResult) => {
       if (isCurrent) {
+        loadedKeyRef.current = queryKey;
         setResult(nextResult);
       }
     });
     return () => {
       isCurrent = false;
     };
-  }, [revision, serializedArgs]);
+  }, [queryKey]);
 
   return result;
 };

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import { getSessionTitle, summarizeFirearms, sumRounds } from "../../domain/session";
 import type { SessionWithLines } from "../../types/views";
@@ -13,7 +14,7 @@ type Props = {
   dateCaption?: "month" | "weekday";
 };
 
-export const SessionRow = ({ session, subtitle, dateCaption }: Props) => {
+export const SessionRow = memo(({ session, subtitle, dateCaption }: Props) => {
   const navigation = useNavigation();
   const rounds = sumRounds(session.lines);
 
@@ -34,4 +35,5 @@ export const SessionRow = ({ session, subtitle, dateCaption }: Props) => {
       onPress={() => navigation.navigate("SessionDetail", { sessionId: session.id })}
     />
   );
-};
+});
+SessionRow.displayName = "SessionRow";

@@ -4,6 +4,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { dismissOverlay, useOverlayStore } from "../../hooks/overlay-store";
+import { useTouchBlockStore } from "../../hooks/touch-block-store";
 import { useAndroidBack } from "../../hooks/use-android-back";
 import { TRANSITION_MS } from "../../theme/tokens";
 
@@ -20,7 +21,7 @@ const OverlayLayer = ({ children }: Props) => {
       style={StyleSheet.absoluteFill}
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1">
-        <View className="flex-1" style={{ paddingTop: insets.top + 24 }}>
+        <View className="flex-1" style={{ paddingTop: insets.top + 8 }}>
           <Pressable
             aria-hidden
             focusable={false}
@@ -33,6 +34,11 @@ const OverlayLayer = ({ children }: Props) => {
     </Animated.View>
   );
 };
+
+const TouchBlocker = () =>
+  useTouchBlockStore((state) => state.blockCount > 0) && (
+    <View collapsable={false} className="absolute inset-0" />
+  );
 
 /**
  * Draws the open sheet or dialog over `children`. It uses no native modal: iOS drops one that is
@@ -47,6 +53,7 @@ export const OverlayHost = ({ children }: Props) => {
         {children}
       </View>
       {overlay && <OverlayLayer>{overlay.content}</OverlayLayer>}
+      <TouchBlocker />
     </View>
   );
 };

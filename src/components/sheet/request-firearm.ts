@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { getFirearmName, getModelName } from "../../domain/firearm";
+import { getFirearmName, getModelName, maskSerial } from "../../domain/firearm";
 import type { Firearm } from "../../types/records";
 import { joinDetails } from "../../utils/format-text";
 
@@ -17,7 +17,11 @@ export const requestFirearm = (
     options: firearms.map((firearm) => ({
       value: firearm.id,
       label: getFirearmName(firearm),
-      detail: joinDetails(firearm.nickname !== null && getModelName(firearm), firearm.caliber),
+      detail: joinDetails(
+        firearm.nickname !== null && getModelName(firearm),
+        firearm.caliber,
+        firearm.serial && maskSerial(firearm.serial),
+      ),
     })),
     selectedValue: selectedId ?? undefined,
     footer,

@@ -37,6 +37,9 @@ const OptionSheet = <Value,>({
 }: Props<Value>) => {
   const [query, setQuery] = useState("");
   const isSearchable = options.length >= MIN_SEARCHABLE_COUNT;
+  const footerView = footer ? (
+    <View className="gap-3 border-t border-divider p-4">{footer}</View>
+  ) : undefined;
 
   return (
     <Sheet title={title} isFullHeight={isSearchable}>
@@ -63,10 +66,9 @@ const OptionSheet = <Value,>({
             Nothing matches. Check the spelling, or try fewer words.
           </AppText>
         }
-        ListFooterComponent={
-          footer ? <View className="gap-3 border-t border-divider p-4">{footer}</View> : undefined
-        }
+        ListFooterComponent={isSearchable ? undefined : footerView}
       />
+      {isSearchable && query === "" && footerView}
     </Sheet>
   );
 };

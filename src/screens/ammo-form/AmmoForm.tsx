@@ -56,6 +56,7 @@ export const AmmoForm = ({ title, lotId, data, caliber, onSaved }: Props) => {
       <CaliberField
         form={form}
         name="caliber"
+        hint={lot ? "A correction leaves past sessions as they were logged." : undefined}
         suggestions={{ calibers: firearmCalibers, reason: "Used by your firearms" }}
       />
       <SuggestingField

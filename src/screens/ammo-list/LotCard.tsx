@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { View } from "react-native";
 
 import { AppText, Card, getStockColor, StockBadge, StockMeter } from "../../components";
@@ -14,7 +15,7 @@ type Props = {
   isCompact: boolean;
 };
 
-export const LotCard = ({ lot, isCompact }: Props) => {
+export const LotCard = memo(({ lot, isCompact }: Props) => {
   const navigation = useNavigation();
 
   return (
@@ -47,4 +48,5 @@ export const LotCard = ({ lot, isCompact }: Props) => {
       {!isCompact && <StockMeter lot={lot} height={5} />}
     </Card>
   );
-};
+});
+LotCard.displayName = "LotCard";

@@ -2,13 +2,13 @@ import { View } from "react-native";
 
 import { Panel, SectionHeader, Stat } from "../../components";
 import type { ExportCounts } from "../../types/export";
-import { formatCount, UNKNOWN_VALUE } from "../../utils/format-number";
+import { formatCount, pluralize, UNKNOWN_VALUE } from "../../utils/format-number";
 
 const STATS = [
-  { name: "firearmCount", label: "Firearms" },
-  { name: "lotCount", label: "Ammo lots" },
-  { name: "sessionCount", label: "Sessions" },
-  { name: "eventCount", label: "Maintenance" },
+  { name: "firearmCount", singular: "Firearm", plural: "Firearms" },
+  { name: "lotCount", singular: "Ammo lot", plural: "Ammo lots" },
+  { name: "sessionCount", singular: "Session", plural: "Sessions" },
+  { name: "eventCount", singular: "Maintenance", plural: "Maintenance" },
 ] as const;
 
 type Props = {
@@ -20,10 +20,10 @@ export const ScopePanel = ({ counts }: Props) => (
   <Panel>
     <SectionHeader title="In this export" className="mb-1" />
     <View className="flex-row flex-wrap gap-y-2">
-      {STATS.map(({ name, label }) => (
+      {STATS.map(({ name, singular, plural }) => (
         <Stat
           key={name}
-          label={label}
+          label={pluralize(counts?.[name] ?? 0, singular, plural)}
           value={counts ? formatCount(counts[name]) : UNKNOWN_VALUE}
           color={counts?.[name] ? "primary" : "muted"}
           className="min-w-[50%]"

@@ -20,7 +20,7 @@ export const FirearmStats = ({ detail: { firearm, lastCleaning, reminders } }: P
         value={lastCleaning ? formatCount(lastCleaning.roundsSince) : UNKNOWN_VALUE}
         label="Since cleaning"
         hasLongLabel
-        color={dueCleaning ? REMINDER_COLORS[dueCleaning.state] : "foreground"}
+        color={lastCleaning && dueCleaning ? REMINDER_COLORS[dueCleaning.state] : "foreground"}
       />
       <Stat
         value={lastCleaning ? formatCompactDate(lastCleaning.date, now) : UNKNOWN_VALUE}

@@ -28,7 +28,9 @@ export const IdentityFields = ({ form }: Props) => {
     setSearchField(null);
     Keyboard.dismiss();
   };
-  const suggestions = <ModelSuggestions form={form} onSelect={applyModel} />;
+  const suggestions = searchField && (
+    <ModelSuggestions form={form} editedField={searchField} onSelect={applyModel} />
+  );
 
   return (
     <>

@@ -12,12 +12,18 @@ const SUGGESTION_COUNT = 4;
 
 type Props = {
   form: Form<FirearmFormValues, FirearmInput>;
+  editedField: "make" | "model";
   onSelect: (model: CatalogModel) => void;
 };
 
-export const ModelSuggestions = ({ form, onSelect }: Props) => {
-  const words = useWatch({ control: form.control, name: ["make", "model"] });
-  const models = searchModels(words.join(" "), SUGGESTION_COUNT);
+export const ModelSuggestions = ({ form, editedField, onSelect }: Props) => {
+  const [make, model] = useWatch({ control: form.control, name: ["make", "model"] });
+  const combinedMatches = searchModels(`${make} ${model}`, SUGGESTION_COUNT);
+  // The model field may still hold an earlier pick.
+  const models =
+    combinedMatches.length === 0 && editedField === "make"
+      ? searchModels(make, SUGGESTION_COUNT)
+      : combinedMatches;
 
   return (
     models.length > 0 && (

@@ -62,7 +62,7 @@ it("names the unused columns", async () => {
 it.each(["Rows", "Columns"])("masks serials under %s", async (tabName) => {
   await openFile(createCsvFile(["Make,Model,Caliber,Serial", "HK,P30,9mm,SECRET123"]));
 
-  await press(tabName, "tab");
+  await openTab(tabName);
 
   await expectText(/••••123/);
   expectNoText(/SECRET/);

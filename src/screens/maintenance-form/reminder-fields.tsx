@@ -5,13 +5,14 @@ import { matchesReminder } from "../../domain/maintenance";
 import type { ReminderStatus } from "../../domain/reminder-status";
 import { formatInterval } from "../../domain/reminder-text";
 import type { Form } from "../../hooks/use-schema-form";
-import type { ReminderRule } from "../../types/records";
+import type { ReminderWithHistory } from "../../types/views";
 import { removeDuplicates, toggleItem } from "../../utils/collections";
+import { formatDate } from "../../utils/format-date";
 import type { MaintenanceFormValues, MaintenanceInput } from "../../validation/maintenance-forms";
 
 type Props = { form: Form<MaintenanceFormValues, MaintenanceInput>; reminders: ReminderStatus[] };
 
-const useFirearmReminders = ({ form, reminders }: Props): ReminderRule[] => {
+const useFirearmReminders = ({ form, reminders }: Props): ReminderWithHistory[] => {
   const firearmId = useWatch({ control: form.control, name: "firearmId" });
   return reminders
     .map(({ reminder }) => reminder)
@@ -37,7 +38,7 @@ export const PartField = (props: Props) => {
 
 export const ReminderChecklist = (props: Props) => {
   const { control } = props.form;
-  const [kind, part] = useWatch({ control, name: ["kind", "part"] });
+  const [kind, part, date] = useWatch({ control, name: ["kind", "part", "date"] });
   const {
     field: { value: skippedIds, onChange },
   } = useController({ control, name: "skippedReminderIds" });
@@ -54,7 +55,11 @@ export const ReminderChecklist = (props: Props) => {
               key={reminder.id}
               role="checkbox"
               label={reminder.title}
-              detail={formatInterval(reminder)}
+              detail={
+                reminder.lastDoneAt !== null && reminder.lastDoneAt > date
+                  ? `Keeps counting from ${formatDate(reminder.lastDoneAt)}`
+                  : formatInterval(reminder)
+              }
               isOn={!skippedIds.includes(reminder.id)}
               onChange={() => onChange(toggleItem(skippedIds, reminder.id))}
             />

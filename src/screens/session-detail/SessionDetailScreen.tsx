@@ -94,7 +94,7 @@ export const SessionDetailScreen = ({ navigation, route }: StackProps<"SessionDe
         <DeleteRecordButton
           label="Delete session"
           question="Delete this session?"
-          consequence={`Your firearms' counts go down by ${formatRounds(rounds)}, and your stock goes up by ${formatRounds(restoredRounds)}. Its notes and photos are removed.`}
+          consequence={`Your firearms' counts go down by ${formatRounds(rounds)}, and your stock goes up by ${formatRounds(restoredRounds)}. Its notes and photos are removed.${session.precedesRecount ? " You have recounted since, so check the stock afterwards." : ""}`}
           onDelete={() => sessions.deleteSession(sessionId)}
           onDeleted={() => leaveWithToast("Session deleted.")}
         />

@@ -9,14 +9,14 @@ import {
   requestFirearm,
   useSelectController,
 } from "../../components";
-import { getFirearmName, isOwned } from "../../domain/firearm";
+import { getFirearmName } from "../../domain/firearm";
 import { DELETED_FIREARM_LABEL } from "../../domain/session";
-import { getDefaultLotId, listCompatibleLots } from "../../domain/session-lines";
+import { getDefaultLotId, isCompatibleLot } from "../../domain/session-lines";
 import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { setFieldValue } from "../../hooks/use-schema-form";
 import { UNSELECTED } from "../../validation/session-form";
 
-import type { LineProps } from "./line-props";
+import { type LineProps, listSelectableFirearms } from "./line-props";
 import { usePendingRecord } from "./use-pending-record";
 
 const getFirearmLabel = ({ options }: LineProps, firearmId: string): string => {
@@ -43,7 +43,10 @@ export const LineFirearmField = ({ onRemove, ...props }: Props) => {
   const applyFirearm = (nextFirearmId: string) => {
     onChange(nextFirearmId);
     const lotId = form.getValues(`lines.${lineIndex}.lotId`);
-    if (!listCompatibleLots(options, nextFirearmId).some((lot) => lot.id === lotId)) {
+    // In a new session, "no tracked lot" may only mean that the previous firearm had none.
+    const keepsLot =
+      lotId === null ? props.savedSession !== null : isCompatibleLot(options, nextFirearmId, lotId);
+    if (!keepsLot) {
       setFieldValue(form, `lines.${lineIndex}.lotId`, getDefaultLotId(options, nextFirearmId));
     }
   };
@@ -51,7 +54,7 @@ export const LineFirearmField = ({ onRemove, ...props }: Props) => {
 
   const selectFirearm = async () => {
     const selectedId = await requestFirearm(
-      options.firearms.filter(isOwned),
+      listSelectableFirearms(props),
       firearmId,
       <Button
         variant="outlined"

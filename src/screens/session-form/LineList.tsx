@@ -1,12 +1,14 @@
 import { useFieldArray } from "react-hook-form";
 import { View } from "react-native";
 
-import { Button, Card, InlineMessage, SectionHeader } from "../../components";
+import { Button, Card, InlineMessage, requestFirearm, SectionHeader } from "../../components";
 import { createLineDraft } from "../../domain/session-lines";
+import { blockTouchesBriefly } from "../../hooks/touch-block-store";
 import { useServices } from "../../hooks/use-services";
+import { getOnlyItem } from "../../utils/collections";
 import { LIMITS } from "../../validation/limits";
 
-import type { LinesProps } from "./line-props";
+import { type LinesProps, listSelectableFirearms } from "./line-props";
 import { LineFirearmField } from "./LineFirearmField";
 import { LineLotField } from "./LineLotField";
 import { LineRoundsField } from "./LineRoundsField";
@@ -15,8 +17,19 @@ export const LineList = (props: LinesProps) => {
   const { crypto } = useServices().adapters;
   const { fields, append, remove } = useFieldArray({ control: props.form.control, name: "lines" });
 
-  const appendLine = () =>
-    append({ ...createLineDraft(props.options), id: crypto.createUuid() }, { shouldFocus: false });
+  const appendLine = async () => {
+    const firearms = listSelectableFirearms(props);
+    const firearmId = getOnlyItem(firearms)?.id ?? (await requestFirearm(firearms, null));
+    if (firearmId) {
+      const line = { ...createLineDraft(props.options, firearmId), id: crypto.createUuid() };
+      append(line, { focusName: `lines.${fields.length}.rounds` });
+    }
+  };
+
+  const removeLine = (lineIndex: number) => {
+    blockTouchesBriefly();
+    remove(lineIndex);
+  };
 
   return (
     <View className="gap-2.5">
@@ -26,7 +39,7 @@ export const LineList = (props: LinesProps) => {
           <LineFirearmField
             {...props}
             lineIndex={lineIndex}
-            onRemove={fields.length > 1 ? () => remove(lineIndex) : undefined}
+            onRemove={fields.length > 1 ? () => removeLine(lineIndex) : undefined}
           />
           <LineLotField {...props} lineIndex={lineIndex} />
           <LineRoundsField {...props} lineIndex={lineIndex} />

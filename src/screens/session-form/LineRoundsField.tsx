@@ -1,5 +1,5 @@
 import { useController, useWatch } from "react-hook-form";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Chip, FieldFrame, TextBox, useFieldReveal } from "../../components";
 import { formatShortage } from "../../domain/inventory";
@@ -11,6 +11,8 @@ import type { LineProps } from "./line-props";
 import { LineStockStatus } from "./LineStockStatus";
 
 const ROUND_INCREMENTS = [10, 25, 50];
+// On a narrower screen the unit gives way, so that the chips stay beside the input.
+const MIN_WIDTH_WITH_UNIT = 385;
 
 export const LineRoundsField = (props: LineProps) => {
   const { form, options, savedSession, lineIndex } = props;
@@ -19,11 +21,17 @@ export const LineRoundsField = (props: LineProps) => {
     fieldState,
   } = useController({ control: form.control, name: `lines.${lineIndex}.rounds` });
   const [frameRef, revealField] = useFieldReveal();
-  // Other lines can draw on the same lot.
-  const lines = useWatch({ control: form.control, name: "lines" });
+  const hasUnit = useWindowDimensions().width >= MIN_WIDTH_WITH_UNIT;
+  // Only the lines that draw on this line's lot render it again.
+  const lotLines = useWatch({
+    control: form.control,
+    name: "lines",
+    compute: (lines) =>
+      lines.filter(({ lotId }) => lotId === lines[lineIndex]?.lotId).map((line) => ({ ...line })),
+  });
 
-  const lot = options.lots.find(({ id }) => id === lines[lineIndex]?.lotId);
-  const preview = lot && getStockPreview(lot, savedSession?.lines ?? [], lines);
+  const lot = options.lots.find(({ id }) => id === lotLines[0]?.lotId);
+  const preview = lot && getStockPreview(lot, savedSession?.lines ?? [], lotLines);
   // The live shortage replaces the one that blocked a save, so it clears when stock is added.
   const inputError =
     fieldState.error?.type === SERVICE_ERROR_TYPE ? undefined : fieldState.error?.message;
@@ -38,12 +46,12 @@ export const LineRoundsField = (props: LineProps) => {
       footer={lot && preview && <LineStockStatus {...props} lot={lot} preview={preview} />}
     >
       <View className="flex-row flex-wrap gap-2">
-        <View className="min-w-36 shrink grow-[100] basis-0">
+        <View className={`shrink grow-[100] basis-0 ${hasUnit ? "min-w-36" : "min-w-28"}`}>
           <TextBox
             ref={ref}
             aria-label="Rounds"
             value={value}
-            unit="rounds"
+            {...(hasUnit ? { unit: "rounds" } : { placeholder: "0" })}
             isLarge
             isInvalid={error !== undefined}
             keyboardType="number-pad"

@@ -4,7 +4,9 @@ import { useWatch } from "react-hook-form";
 import { AppText, Button, ButtonRow, InlineMessage, StockChange } from "../../components";
 import type { StockPreview } from "../../domain/session-lines";
 import { setFieldValue } from "../../hooks/use-schema-form";
+import type { Timestamp } from "../../types/records";
 import type { AmmoLotWithStock } from "../../types/views";
+import { toDateString } from "../../utils/dates";
 import { formatDate } from "../../utils/format-date";
 import { formatRounds } from "../../utils/format-number";
 
@@ -12,10 +14,24 @@ import type { LineProps } from "./line-props";
 
 type Props = LineProps & { lot: AmmoLotWithStock; preview: StockPreview };
 
+/** Explains why the lot's current quantity may already account for this change. */
+const getDateWarning = ({ options, lot, preview }: Props, startedAt: Timestamp): string | null => {
+  const recountedAt = options.recountTimes.get(lot.id);
+  if (preview.delta !== 0 && recountedAt !== undefined && startedAt < recountedAt) {
+    return `You recounted this lot on ${formatDate(recountedAt)}, after this session. The recount may already include these rounds.`;
+  }
+  if (preview.delta < 0 && toDateString(startedAt) < lot.receivedOn) {
+    return `You received this lot on ${formatDate(lot.receivedOn)}, after this session.`;
+  }
+  return null;
+};
+
 /** What saving does to the line's lot, or the ways out when it cannot be saved as it is. */
-export const LineStockStatus = ({ form, options, lineIndex, lot, preview }: Props) => {
+export const LineStockStatus = (props: Props) => {
+  const { form, lineIndex, lot, preview } = props;
   const navigation = useNavigation();
   const startedAt = useWatch({ control: form.control, name: "startedAt" });
+  const hasSavedRounds = preview.before !== lot.quantityOnHand;
 
   const untrackButton = (
     <Button
@@ -30,7 +46,7 @@ export const LineStockStatus = ({ form, options, lineIndex, lot, preview }: Prop
   if (preview.isShort) {
     return (
       <>
-        {preview.before !== lot.quantityOnHand && (
+        {hasSavedRounds && (
           <AppText variant="meta" color="muted">
             With what it already took, this session can use up to {formatRounds(preview.before)}.
           </AppText>
@@ -49,21 +65,18 @@ export const LineStockStatus = ({ form, options, lineIndex, lot, preview }: Prop
     );
   }
 
-  const recountedAt = options.recountTimes.get(lot.id);
-  const precedesRecount = recountedAt !== undefined && startedAt < recountedAt && preview.delta < 0;
+  const warning = getDateWarning(props, startedAt);
 
   return (
     <>
       <StockChange before={preview.before} after={preview.after} />
-      {precedesRecount && (
-        <>
-          <InlineMessage
-            tone="warning"
-            text={`You recounted this lot on ${formatDate(recountedAt)}, after this session. The recount may already include these rounds.`}
-          />
-          {untrackButton}
-        </>
+      {warning !== null && (
+        <InlineMessage
+          tone="warning"
+          text={hasSavedRounds ? `${warning} If so, recount it after saving.` : warning}
+        />
       )}
+      {warning !== null && !hasSavedRounds && untrackButton}
     </>
   );
 };

@@ -10,7 +10,12 @@ import {
   renderApp,
 } from "../../../test/support/app-driver";
 import { createStockedLog } from "../../../test/support/stocked-log";
-import { saveAmmoLot, saveFirearm, saveRecount } from "../../../test/support/test-services";
+import {
+  saveAmmoLot,
+  saveFirearm,
+  saveRecount,
+  saveSession,
+} from "../../../test/support/test-services";
 
 const openForm = async (services) => {
   await renderApp(services.adapters);
@@ -149,4 +154,42 @@ it("deducts once when a failed save is retried", async () => {
   await press("Save session");
 
   await expectLabel("Rounds on hand: 350");
+});
+
+it("does not swap an emptied lot for another when a session is repeated", async () => {
+  const { services, logRounds } = await createStockedLog({ brand: "Federal", quantity: 100 });
+  await saveAmmoLot(services, { brand: "Hornady" });
+  await logRounds(100);
+  await renderApp(services.adapters);
+
+  await press("Repeat last");
+
+  await expectLabel("Ammunition: Federal");
+  await expectText("Only 0 rounds on hand in this lot");
+});
+
+it("previews each remaining line's own lot after the first line is removed", async () => {
+  const { services, firearm } = await createStockedLog();
+  const lots = await Promise.all(
+    [100, 200, 300].map((quantity) => saveAmmoLot(services, { quantity })),
+  );
+  await saveSession(services, {
+    lines: lots.map((lot) => ({ firearmId: firearm.id, lotId: lot.id, rounds: 10 })),
+  });
+  await renderApp(services.adapters);
+  await press("Repeat last");
+
+  await press("Remove line 1");
+
+  await expectText("On hand 190 → 180");
+  await expectText("On hand 290 → 280");
+});
+
+it("warns when the session is dated before the lot was received", async () => {
+  await openForm((await createStockedLog({ receivedOn: "2026-10-01" })).services);
+  await fill("Rounds", "50");
+
+  await pickDate(/^Date and time/, "2026-09-20 10:00");
+
+  await expectText("You received this lot on Oct 1, 2026, after this session.");
 });

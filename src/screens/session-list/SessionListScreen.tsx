@@ -60,10 +60,10 @@ export const SessionListScreen = ({ navigation }: TabProps<"Sessions">) => {
             <SectionHeader
               title={formatDate(section.monthStart, "longMonthAndYear")}
               detail={formatRounds(section.rounds)}
-              className="mt-4"
+              className="bg-background pb-1 pt-3.5"
             />
           )}
-          stickySectionHeadersEnabled={false}
+          stickySectionHeadersEnabled
           ItemSeparatorComponent={Divider}
           onEndReached={() => loadNextPage(sumBy(list.months, (month) => month.sessions.length))}
           ListHeaderComponent={

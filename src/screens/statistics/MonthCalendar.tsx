@@ -26,7 +26,7 @@ const CellContent = ({
 
   return (
     <View
-      className="h-11 items-center justify-center"
+      className="h-[50px] items-center justify-center"
       style={{ backgroundColor: !day && daysAhead > 0 ? COLORS.surface : fill }}
     >
       <AppText

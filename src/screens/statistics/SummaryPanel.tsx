@@ -46,7 +46,7 @@ export const SummaryPanel = ({ report: { range, summary, rankings }, currency }:
           size="heading"
           color="foreground"
           value={formatCost(firedCost, currency)}
-          label="Ammo cost"
+          label="Ammo used"
         />
       </StatRow>
       {firedCost.isPartial && (

@@ -31,6 +31,7 @@ export type SessionList = { chart: MonthlyRounds[]; months: SessionMonth[] };
 
 export type SessionDetail = SessionWithLines & {
   photos: PhotoFields[];
+  precedesRecount: boolean;
   cost: CostTotal;
   currency: string;
 };
@@ -66,10 +67,14 @@ export const createSessionService = (
         return null;
       }
       const lots = await listSessionLots(sql, id);
+      const recountTimes = await getLatestRecountTimes(sql);
       const costsPerRound = new Map(lots.map((lot) => [lot.id, lot.costPerRound]));
       return {
         ...session,
         photos: await listOwnedPhotos(sql, id),
+        precedesRecount: lots.some(
+          (lot) => session.startedAt < (recountTimes.get(lot.id) ?? -Infinity),
+        ),
         cost: sumLineCosts(session.lines, costsPerRound),
         currency: await getCurrency(sql),
       };

@@ -28,3 +28,14 @@ test("a logged session updates stock and round count, also after a reload", asyn
   await app.press(/^Glock 19/);
   await app.expectLabel("Total rounds: 150");
 });
+
+test("a double tap on a sheet's button does not save the form beneath it", async ({ app }) => {
+  await app.launch({ log: "demo" });
+  await app.press(/^Log Clean and lubricate/);
+  await app.press(/^Date/);
+
+  await app.getControl("button", "Done").dblclick();
+
+  await app.press("Back");
+  await app.expectText("Overdue");
+});

@@ -48,6 +48,7 @@ test("settings and lock", async ({ app, capture, page }) => {
   await app.press("Close");
   await app.callStandIn("notifications", "setPermission", "denied");
   await app.callStandIn("authentication", "setOutcome", "noPasscode");
+  await app.setVisibility("visible");
   await app.press("Back");
   await app.press("App lock", "switch");
   await app.scrollTo("App lock");
