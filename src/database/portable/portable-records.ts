@@ -1,9 +1,9 @@
 import type { SqlExecutor } from "../../types/adapters";
 import type { Timestamp } from "../../types/records";
 import { groupBy } from "../../utils/collections";
-import type { PortableRecord, RecordData, RecordType } from "../../validation/record-schemas";
+import type { PortableRecord, RecordType } from "../../validation/record-schemas";
 
-import { IN_IDS, RECORD_STORES } from "./record-stores";
+import { RECORD_STORES } from "./record-stores";
 
 /** Identifies one version of a record. */
 export type RecordVersion = { type: RecordType; id: string; updatedAt: Timestamp };
@@ -57,39 +57,4 @@ export const readPortableRecords = async (
     groups.push(records.map((data) => ({ type, data }) as PortableRecord));
   }
   return groups.flat();
-};
-
-const replaceRecords = <Type extends RecordType>(
-  sql: SqlExecutor,
-  type: Type,
-  records: RecordData[Type][],
-): Promise<void> => RECORD_STORES[type].replaceRecords(sql, records);
-
-/**
- * Last write wins. The server's version also wins a tie, since every other phone gets that one.
- * Records from a file are queued for upload.
- */
-export const mergePortableRecords = async (
-  sql: SqlExecutor,
-  records: PortableRecord[],
-  source: "server" | "file",
-): Promise<void> => {
-  for (const [type, group] of groupBy(records, (record) => record.type)) {
-    const localRows = await sql.selectRows<Omit<RecordVersion, "type">>(
-      `SELECT id, updatedAt FROM ${RECORD_STORES[type].table} WHERE id ${IN_IDS}`,
-      { $ids: JSON.stringify(group.map(({ data }) => data.id)) },
-    );
-    const localTimes = new Map(localRows.map((row) => [row.id, row.updatedAt]));
-    const newerRecords = group.filter(({ data }) => {
-      const localTime = localTimes.get(data.id) ?? -Infinity;
-      return source === "server" ? data.updatedAt >= localTime : data.updatedAt > localTime;
-    });
-
-    await replaceRecords(
-      sql,
-      type,
-      newerRecords.map(({ data }) => data),
-    );
-    await setDirtyMarks(sql, newerRecords.map(toRecordVersion), source === "file");
-  }
 };

@@ -138,6 +138,20 @@ it("syncs an edit that changes only a session's rounds", async () => {
   await expectStockOnBoth(phones, { quantityOnHand: 400 });
 });
 
+it("gives a tie to the version that reached the server first", async () => {
+  const phones = await createSyncedPhones({ quantity: 500 });
+  const session = await phones.logRounds(phones.first, 150);
+  await phones.syncBoth();
+  phones.first.adapters.clock.setTime("2026-10-15T13:00");
+  phones.second.adapters.clock.setTime("2026-10-15T13:00");
+
+  await saveSession(phones.first, changeFirstLine(session, { rounds: 100 }));
+  await saveSession(phones.second, changeFirstLine(session, { rounds: 200 }));
+  await phones.syncBoth();
+
+  await expectStockOnBoth(phones, { quantityOnHand: 400 });
+});
+
 it("syncs the currency", async () => {
   const { first, second, syncBoth } = await createSyncedPhones();
 

@@ -1,4 +1,4 @@
-import { mergePortableRecords } from "../../database/portable/portable-records";
+import { mergePortableRecords } from "../../database/portable/merge-portable-records";
 import { markOrphanedPhotosDeleted } from "../../database/tables/photos";
 import type { SqlExecutor } from "../../types/adapters";
 import type { StoragePath } from "../../types/files";
