@@ -22,7 +22,7 @@ export const ShareRow = ({ name, value, detail, ratio, isHighlighted = false, ar
     {artwork}
     <View className="flex-1 gap-1">
       <View className="flex-row items-end gap-2">
-        <AppText variant="section" numberOfLines={2} className="flex-1">
+        <AppText variant="section" numberOfLines={2} className="min-w-0 flex-1">
           {name}
         </AppText>
         {detail !== undefined && (
