@@ -1,5 +1,4 @@
 import type { ComponentType } from "react";
-import { Platform } from "react-native";
 
 import { createDevelopmentAdapters } from "./development-adapters";
 import { readLaunchOptions } from "./launch-options";
@@ -18,9 +17,7 @@ export const loadDevelopmentApp = async (): Promise<ComponentType> => {
   Object.assign(globalThis, { standIns: adapters });
 
   // Skia binds to its WebAssembly module on import, so that must load before App does.
-  if (Platform.OS === "web") {
-    await loadSkia();
-  }
+  await loadSkia();
   const { App } = await import("../src/app/App");
 
   const DevelopmentApp = () => <App adapters={adapters} />;
