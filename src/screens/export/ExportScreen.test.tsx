@@ -35,7 +35,7 @@ const openExportWithRecords = async () => {
     photos: [await createDraftPhoto(services)],
   });
   await openExport(services);
-  await expectLabel("Ammo lots: 1");
+  await expectLabel("Ammo lot: 1");
   return services.adapters;
 };
 
@@ -122,7 +122,7 @@ it("counts the records of the chosen firearm", async () => {
   await press("Firearm: Choose");
   await press(/^Glock 17/);
 
-  await expectLabel("Firearms: 1");
+  await expectLabel("Firearm: 1");
   await expectLabel("Sessions: 0");
 });
 

@@ -50,7 +50,7 @@ describe("a reminder by rounds", () => {
 
     await logRounds(40, { startedAt: toTimestamp("2026-10-14T10:00") });
 
-    expect((await getStatus(reminder.id)).text).toBe("40 of 500 rounds · 460 left");
+    expect((await getStatus(reminder.id)).text).toBe("40 of 500 rounds · 460\u00a0left");
   });
 
   it("counts from the previous cleaning when the latest is deleted", async () => {
@@ -64,7 +64,7 @@ describe("a reminder by rounds", () => {
 
     await services.maintenance.deleteEvent(latestCleaning.id);
 
-    expect((await getStatus()).text).toBe("200 of 500 rounds · 300 left");
+    expect((await getStatus()).text).toBe("200 of 500 rounds · 300\u00a0left");
   });
 
   it("stays overdue when it is saved with a new title", async () => {
@@ -112,8 +112,8 @@ describe("a reminder by rounds", () => {
 
 describe("a reminder that names a part", () => {
   it.each([
-    ["Recoil spring", "3,000 of 5,000 rounds · 2,000 left"],
-    ["ÉJECTEUR", "0 of 5,000 rounds · 5,000 left"],
+    ["Recoil spring", "3,000 of 5,000 rounds · 2,000\u00a0left"],
+    ["ÉJECTEUR", "0 of 5,000 rounds · 5,000\u00a0left"],
   ])("reads, after %s is replaced, %s", async (part, expectedText) => {
     const { logRounds, logEvent, getStatus } = await createLogWithReminder({
       kind: "partReplacement",
@@ -168,7 +168,7 @@ it("takes whichever of two intervals comes first", async () => {
 
   await logRounds(210);
 
-  expect(await getStatus()).toEqual({ state: "overdue", text: "210 of 200 rounds · 10 over" });
+  expect(await getStatus()).toEqual({ state: "overdue", text: "210 of 200 rounds · 10\u00a0over" });
 });
 
 it("lists overdue reminders on Home before those that are due soon", async () => {
