@@ -14,7 +14,7 @@ export type RecordStore<Data> = {
   replaceRecords: (sql: SqlExecutor, records: Data[]) => Promise<void>;
 };
 
-export const IN_IDS = "IN (SELECT value FROM json_each($ids))";
+const IN_IDS = "IN (SELECT value FROM json_each($ids))";
 
 const selectByIds = async (
   sql: SqlExecutor,

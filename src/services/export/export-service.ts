@@ -78,11 +78,7 @@ export const createExportService = (context: ServiceContext) => {
       request: ExportRequest,
       onProgress?: ExportProgressListener,
     ): Promise<ExportFile> => {
-      if (!entitlement.isPro()) {
-        throw new UserFacingError(`format=${request.format} requires pro=true`, {
-          userMessage: "Export needs RangeTally Pro.",
-        });
-      }
+      entitlement.assertPro(`format=${request.format}`, "Export needs RangeTally Pro.");
       await onProgress?.({ label: "Reading your records", ratio: 0.1 });
       const data = await database.read((sql) => readExportData(sql, request));
       assertHasRecords(data);

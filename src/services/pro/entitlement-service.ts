@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 import type { Adapters } from "../../types/adapters";
 import type { PurchaseResult, RestoreResult } from "../../types/billing";
 import type { Timestamp } from "../../types/records";
+import { UserFacingError } from "../../utils/errors";
 
 export type Entitlement = {
   pro: boolean;
@@ -43,6 +44,12 @@ export const createEntitlementService = async ({ billing, clock, secureStore }: 
     store,
 
     isPro: (): boolean => store.getState().pro,
+
+    assertPro: (operation: string, userMessage: string): void => {
+      if (!store.getState().pro) {
+        throw new UserFacingError(`${operation} requires pro=true`, { userMessage });
+      }
+    },
 
     /** Picks up a renewal, a lapse, or a purchase that was approved later. */
     refreshEntitlement: async (): Promise<void> => {

@@ -6,7 +6,6 @@ import {
   updateSyncState,
 } from "../../database/tables/sync-state";
 import type { ProgressListener } from "../../types/progress";
-import { UserFacingError } from "../../utils/errors";
 import type { JoinVaultInput } from "../../validation/passphrase-forms";
 import type { ServiceContext } from "../service-context";
 
@@ -28,11 +27,7 @@ export const createSyncService = async (context: ServiceContext) => {
   const scheduler = createSyncScheduler(context, store);
 
   const enterVault = async (register: () => Promise<VaultSecrets>): Promise<string> => {
-    if (!entitlement.isPro()) {
-      throw new UserFacingError("Entering a vault requires pro=true", {
-        userMessage: "Backup and sync is part of Pro.",
-      });
-    }
+    entitlement.assertPro("Entering a vault", "Backup and sync is part of Pro.");
     const secrets = await register();
     await database.write((sql) => updateSyncState(sql, INITIAL_SYNC_STATE), "sync");
     await store.saveMembership({ state: "member", secrets });
