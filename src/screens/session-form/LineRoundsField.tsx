@@ -13,6 +13,8 @@ import { LineStockStatus } from "./LineStockStatus";
 const ROUND_INCREMENTS = [10, 25, 50];
 // On a narrower screen the unit gives way, so that the chips stay beside the input.
 const MIN_WIDTH_WITH_UNIT = 385;
+// Beside the unit, a longer value would be clipped and read as a smaller number.
+const MAX_LENGTH_WITH_UNIT = 4;
 
 export const LineRoundsField = (props: LineProps) => {
   const { form, options, savedSession, lineIndex } = props;
@@ -21,7 +23,8 @@ export const LineRoundsField = (props: LineProps) => {
     fieldState,
   } = useController({ control: form.control, name: `lines.${lineIndex}.rounds` });
   const [frameRef, revealField] = useFieldReveal();
-  const hasUnit = useWindowDimensions().width >= MIN_WIDTH_WITH_UNIT;
+  const hasUnit =
+    useWindowDimensions().width >= MIN_WIDTH_WITH_UNIT && value.length <= MAX_LENGTH_WITH_UNIT;
   // Only the lines that draw on this line's lot render it again.
   const lotLines = useWatch({
     control: form.control,
