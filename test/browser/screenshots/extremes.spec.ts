@@ -23,10 +23,12 @@ test("a large log", async ({ app, capture }) => {
   await app.expectText("Keep a copy of your log");
   await capture("large-home");
   await app.press(/^Show all/);
+  await app.getControl("button", /^Log .* for /).waitFor();
   await capture("due-list");
   await app.press("Back");
   for (const tab of ["Firearms", "Ammo", "Sessions"]) {
     await app.openTab(tab);
+    await app.getControl("button", /rounds/i).click({ trial: true });
     await capture(`large-${tab.toLowerCase()}`);
   }
 });
