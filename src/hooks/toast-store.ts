@@ -12,3 +12,6 @@ export const showToast = (text: string, kind: ToastMessage["kind"] = "success"):
 
 export const hideToast = (toast: ToastMessage): void =>
   useToastStore.setState((state) => (state.toast === toast ? { toast: null } : state));
+
+/** For the start of an action, whose result an earlier attempt's error would be taken for. */
+export const clearToast = (): void => useToastStore.setState({ toast: null });

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
 import type { runAction } from "./run-action";
-import { useToastStore } from "./toast-store";
+import { clearToast } from "./toast-store";
 import { useShowFailure } from "./use-show-failure";
 
 type ExclusiveAction = { isRunning: boolean; runExclusively: typeof runAction };
@@ -25,8 +25,7 @@ export const useExclusiveAction = (): ExclusiveAction => {
         return;
       }
       markRunning(true);
-      // The error of an earlier attempt would read as this one's.
-      useToastStore.setState({ toast: null });
+      clearToast();
       await action().catch((error: unknown) => showFailure(error, failureMessage));
       markRunning(false);
     },

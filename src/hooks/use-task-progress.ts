@@ -10,6 +10,8 @@ type TaskProgress = {
   cancelTask: () => void;
 };
 
+const toPercent = ({ ratio }: Progress): number => Math.floor(ratio * 100);
+
 /** After `cancelTask`, or after leaving the screen, the task stops at its next progress report. */
 export const useTaskProgress = (): TaskProgress => {
   const [progress, setProgress] = useState<Progress | null>(null);
@@ -31,7 +33,7 @@ export const useTaskProgress = (): TaskProgress => {
         });
       }
       // Key derivation reports thousands of steps, so only whole percents render.
-      if (next.label !== shownProgress?.label || next.ratio - shownProgress.ratio >= 0.01) {
+      if (next.label !== shownProgress?.label || toPercent(next) !== toPercent(shownProgress)) {
         shownProgress = next;
         setProgress(next);
       }

@@ -31,7 +31,7 @@ export const FormScreen = <Values extends FieldValues, Input, Result>({
   children,
   ...submissionOptions
 }: Props<Values, Input, Result>) => {
-  const { submit, isSubmitting, markFinished } = useFormSubmission(submissionOptions);
+  const { submitForm, isSaving, markFinished } = useFormSubmission(submissionOptions);
 
   return (
     <StackScreen
@@ -40,9 +40,9 @@ export const FormScreen = <Values extends FieldValues, Input, Result>({
         <>
           {summary}
           <Button
-            label={isSubmitting ? savingLabel : saveLabel}
-            isDisabled={isSubmitting}
-            onPress={submit}
+            label={isSaving ? savingLabel : saveLabel}
+            isDisabled={isSaving}
+            onPress={submitForm}
             className="grow"
           />
         </>

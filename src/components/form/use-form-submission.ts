@@ -1,11 +1,11 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
 import { type FieldPath, type FieldValues, useFormState } from "react-hook-form";
 
 import { type Form, SERVICE_ERROR_TYPE } from "../../hooks/use-schema-form";
 import { useShowFailure } from "../../hooks/use-show-failure";
 import { UserFacingError } from "../../utils/errors";
 import { requestConfirmation } from "../dialog/request-confirmation";
+
+import { useGuardedSave } from "./use-guarded-save";
 
 export type SubmissionOptions<Values extends FieldValues, Input, Result> = {
   form: Form<Values, Input>;
@@ -14,12 +14,7 @@ export type SubmissionOptions<Values extends FieldValues, Input, Result> = {
   onSaved: (result: Result, input: Input) => void;
 };
 
-type Submission = {
-  submit: () => Promise<void>;
-  isSubmitting: boolean;
-  /** Lets the next navigation leave without asking. */
-  markFinished: () => void;
-};
+type Submission = { submitForm: () => Promise<void>; isSaving: boolean; markFinished: () => void };
 
 const confirmDiscard = (): Promise<boolean> =>
   requestConfirmation({
@@ -36,22 +31,9 @@ export const useFormSubmission = <Values extends FieldValues, Input, Result>({
   onSave,
   onSaved,
 }: SubmissionOptions<Values, Input, Result>): Submission => {
-  const navigation = useNavigation();
   const showFailure = useShowFailure();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  // A ref, because a second tap and the navigation in onSaved both come before the next render.
-  const phaseRef = useRef<"editing" | "saving" | "finished">("editing");
-
-  usePreventRemove(isDirty || isSubmitting, async ({ data }) => {
-    const phase = phaseRef.current;
-    if (phase === "finished" || (phase === "editing" && (await confirmDiscard()))) {
-      navigation.dispatch(data.action);
-    }
-  });
-
-  const markFinished = (): void => {
-    phaseRef.current = "finished";
-  };
+  const { isDirty } = useFormState({ control: form.control });
+  const { isSaving, saveOnce, markFinished } = useGuardedSave(isDirty, confirmDiscard);
 
   const showSaveError = (error: unknown): void => {
     if (error instanceof UserFacingError && error.field) {
@@ -66,26 +48,17 @@ export const useFormSubmission = <Values extends FieldValues, Input, Result>({
     }
   };
 
-  const saveInput = async (input: Input): Promise<void> => {
-    if (phaseRef.current !== "editing") {
-      return;
-    }
-    phaseRef.current = "saving";
-    try {
-      const result = await onSave(input);
-      markFinished();
-      onSaved(result, input);
-    } catch (error) {
-      phaseRef.current = "editing";
-      showSaveError(error);
-    }
-  };
+  const saveInput = (input: Input): Promise<void> =>
+    saveOnce(
+      () => onSave(input),
+      (result) => onSaved(result, input),
+    ).catch(showSaveError);
 
   return {
-    submit: async () => {
+    submitForm: async () => {
       await form.handleSubmit(saveInput)();
     },
-    isSubmitting,
+    isSaving,
     markFinished,
   };
 };

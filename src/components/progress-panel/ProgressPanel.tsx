@@ -28,7 +28,16 @@ export const ProgressPanel = ({ label, ratio, onCancel }: Props) => {
         </View>
         <Meter ratio={ratio} />
       </View>
-      {onCancel && <Button variant="outlined" label="Cancel" onPress={onCancel} className="grow" />}
+      {/* At 1 the task has made its last report, so it can no longer be stopped. */}
+      {onCancel && (
+        <Button
+          variant="outlined"
+          label="Cancel"
+          isDisabled={ratio >= 1}
+          onPress={onCancel}
+          className="grow"
+        />
+      )}
     </>
   );
 };

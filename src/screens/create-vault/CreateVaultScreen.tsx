@@ -7,7 +7,7 @@ import { newPassphraseFormSchema } from "../../validation/passphrase-forms";
 
 export const CreateVaultScreen = ({ navigation }: StackProps<"CreateVault">) => {
   const { sync } = useServices();
-  const { progress, trackTask } = useTaskProgress();
+  const { progress, trackTask, cancelTask } = useTaskProgress();
   const form = useSchemaForm(newPassphraseFormSchema, () => ({ passphrase: "", confirmation: "" }));
 
   return (
@@ -16,7 +16,7 @@ export const CreateVaultScreen = ({ navigation }: StackProps<"CreateVault">) => 
       form={form}
       saveLabel="Create vault"
       savingLabel="Creating…"
-      summary={progress && <ProgressPanel {...progress} />}
+      summary={progress && <ProgressPanel {...progress} onCancel={cancelTask} />}
       onSave={({ passphrase }) =>
         trackTask((onProgress) => sync.createVault(passphrase, onProgress))
       }

@@ -16,6 +16,7 @@ import {
   type RowSelection,
 } from "../../services/import/import-service";
 import { type ImportSettings, suggestSettings } from "../../services/import/import-settings";
+import { isSameJson } from "../../utils/is-same-json";
 
 import { DateOrderQuestion } from "./DateOrderQuestion";
 import { FilePanel } from "./FilePanel";
@@ -36,7 +37,7 @@ export const FileReview = ({ file, onClose }: Props) => {
     (currentSettings: ImportSettings) => csvImport.loadPreview(file, currentSettings),
     settings,
   );
-  const { submit, progressRatio, confirmDiscard } = useImportSubmission(
+  const { submitImport, cancelImport, progress, confirmDiscard } = useImportSubmission(
     settings !== suggestedSettings || selection.size > 0,
   );
 
@@ -68,7 +69,7 @@ export const FileReview = ({ file, onClose }: Props) => {
   const selectedCount = preview.records.filter((record) =>
     isRecordSelected(record, selection),
   ).length;
-  const isStale = JSON.stringify(preview.settings) !== JSON.stringify(settings);
+  const isStale = !isSameJson(preview.settings, settings);
   const addLabel =
     selectedCount === 0
       ? "Nothing to add"
@@ -78,19 +79,19 @@ export const FileReview = ({ file, onClose }: Props) => {
     <StackScreen
       title="Import"
       actions={
-        progressRatio === null ? (
+        progress === null ? (
           <Button
             label={isStale ? "Checking…" : addLabel}
             isDisabled={isStale || selectedCount === 0}
-            onPress={() => submit(preview, selection)}
+            onPress={() => submitImport(preview, selection)}
             className="grow"
           />
         ) : (
-          <ProgressPanel label="Adding to your log" ratio={progressRatio} />
+          <ProgressPanel {...progress} onCancel={cancelImport} />
         )
       }
     >
-      <View className="flex-1" style={{ pointerEvents: progressRatio === null ? "auto" : "none" }}>
+      <View className="flex-1" style={{ pointerEvents: progress === null ? "auto" : "none" }}>
         <PreviewList
           file={file}
           preview={preview}

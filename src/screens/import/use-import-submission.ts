@@ -1,21 +1,27 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
 
 import { requestConfirmation } from "../../components";
+import { useGuardedSave } from "../../components/form/use-guarded-save";
 import { showToast } from "../../hooks/toast-store";
-import { useExclusiveAction } from "../../hooks/use-exclusive-action";
 import { useServices } from "../../hooks/use-services";
+import { useShowFailure } from "../../hooks/use-show-failure";
+import { useTaskProgress } from "../../hooks/use-task-progress";
 import type { ImportPreview } from "../../services/import/build-preview";
 import type { RowSelection } from "../../services/import/import-service";
 import type { StackProps } from "../../types/navigation";
+import type { Progress } from "../../types/progress";
 import { formatQuantity } from "../../utils/format-number";
 
 import { formatRecordCount } from "./import-text";
 
+const FAILURE_MESSAGE = "Couldn't import. Nothing was added, so try again.";
+const TABS_BY_KIND = { firearms: "Firearms", lots: "Ammo" } as const;
+
 type ImportSubmission = {
-  submit: (preview: ImportPreview, selection: RowSelection) => Promise<void>;
+  submitImport: (preview: ImportPreview, selection: RowSelection) => Promise<void>;
+  cancelImport: () => void;
   /** Null unless an import is running. */
-  progressRatio: number | null;
+  progress: Progress | null;
   /** Resolves with true at once when the owner has changed nothing. */
   confirmDiscard: () => Promise<boolean>;
 };
@@ -33,10 +39,8 @@ const formatResult = (
 export const useImportSubmission = (hasChanges: boolean): ImportSubmission => {
   const navigation = useNavigation<StackProps<"Import">["navigation"]>();
   const { csvImport } = useServices();
-  const { isRunning, runExclusively } = useExclusiveAction();
-  const [progressRatio, setProgressRatio] = useState(0);
-  // A ref, because the navigation after an import comes before the next render.
-  const isFinishedRef = useRef(false);
+  const showFailure = useShowFailure();
+  const { progress, trackTask, cancelTask } = useTaskProgress();
 
   const confirmDiscard = async (): Promise<boolean> =>
     !hasChanges ||
@@ -48,32 +52,16 @@ export const useImportSubmission = (hasChanges: boolean): ImportSubmission => {
       isDestructive: true,
     });
 
-  usePreventRemove(hasChanges || isRunning, async ({ data }) => {
-    if (isFinishedRef.current || (!isRunning && (await confirmDiscard()))) {
-      navigation.dispatch(data.action);
-    }
-  });
+  const { saveOnce } = useGuardedSave(hasChanges, confirmDiscard);
 
-  const importRecords = async (preview: ImportPreview, selection: RowSelection): Promise<void> => {
-    const addedCount = await csvImport.importRecords(preview, {
-      selection,
-      onProgress: setProgressRatio,
-    });
-    isFinishedRef.current = true;
-    showToast(formatResult(preview, addedCount));
-    navigation.popTo("Tabs", { screen: preview.settings.kind === "lots" ? "Ammo" : "Firearms" });
-  };
+  const submitImport: ImportSubmission["submitImport"] = (preview, selection) =>
+    saveOnce(
+      () => trackTask((onProgress) => csvImport.importRecords(preview, { selection, onProgress })),
+      (addedCount) => {
+        showToast(formatResult(preview, addedCount));
+        navigation.popTo("Tabs", { screen: TABS_BY_KIND[preview.settings.kind] });
+      },
+    ).catch((error: unknown) => showFailure(error, FAILURE_MESSAGE));
 
-  return {
-    submit: async (preview, selection) => {
-      if (!isFinishedRef.current) {
-        await runExclusively(
-          () => importRecords(preview, selection),
-          "Couldn't import. Nothing was added, so try again.",
-        );
-      }
-    },
-    progressRatio: isRunning ? progressRatio : null,
-    confirmDiscard,
-  };
+  return { submitImport, cancelImport: cancelTask, progress, confirmDiscard };
 };

@@ -9,7 +9,7 @@ import { joinVaultFormSchema } from "../../validation/passphrase-forms";
 export const JoinVaultScreen = () => {
   const { sync } = useServices();
   const leaveWithToast = useLeaveWithToast();
-  const { progress, trackTask } = useTaskProgress();
+  const { progress, trackTask, cancelTask } = useTaskProgress();
   const form = useSchemaForm(joinVaultFormSchema, () => {
     const { membership } = sync.store.getState();
     return {
@@ -24,7 +24,7 @@ export const JoinVaultScreen = () => {
       form={form}
       saveLabel="Join vault"
       savingLabel="Joining…"
-      summary={progress && <ProgressPanel {...progress} />}
+      summary={progress && <ProgressPanel {...progress} onCancel={cancelTask} />}
       onSave={(input) => trackTask((onProgress) => sync.joinVault(input, onProgress))}
       onSaved={() => leaveWithToast("You joined the vault.")}
     >

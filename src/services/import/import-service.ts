@@ -4,6 +4,7 @@ import { getCurrency, setCurrency } from "../../database/tables/preferences";
 import { FREE_LIMITS, FreeLimitError } from "../../domain/free-limits";
 import type { SqlExecutor } from "../../types/adapters";
 import type { StoragePath } from "../../types/files";
+import type { ProgressListener } from "../../types/progress";
 import { writeAmmoLot } from "../ammo/write-stock";
 import { writeFirearm } from "../firearms/write-firearm";
 import type { ServiceContext } from "../service-context";
@@ -18,7 +19,7 @@ export type ImportFile = Table & { name: string };
 /** The owner's ticks by row number. A row without one is added unless it is a likely duplicate. */
 export type RowSelection = ReadonlyMap<number, boolean>;
 
-type ImportOptions = { selection?: RowSelection; onProgress?: (ratio: number) => void };
+type ImportOptions = { selection?: RowSelection; onProgress?: ProgressListener };
 
 const PICKED_FILE_PATH: StoragePath = "temporary/import.csv";
 const RECORDS_PER_PROGRESS_REPORT = 100;
@@ -86,7 +87,7 @@ export const createImportService = (context: ServiceContext) => {
         }
         for (const [index, record] of records.entries()) {
           if (index % RECORDS_PER_PROGRESS_REPORT === 0) {
-            onProgress?.(index / records.length);
+            onProgress?.({ label: "Adding to your log", ratio: index / records.length });
           }
           await writeRecord(sql, record);
         }
