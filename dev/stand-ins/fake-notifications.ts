@@ -19,14 +19,14 @@ export const createFakeNotifications = (): FakeNotifications => {
   return {
     ...createFakePermission(),
     listScheduledIds: async () => [...scheduled.keys()],
-    schedule: async (notification) => {
+    scheduleNotification: async (notification) => {
       if (notification.fireAt === null) {
         delivered.push(notification);
       } else {
         scheduled.set(notification.id, notification);
       }
     },
-    cancel: async (id) => {
+    cancelNotification: async (id) => {
       scheduled.delete(id);
     },
     dismissDelivered: async () => {

@@ -1,7 +1,14 @@
 import { concatBytes } from "@noble/hashes/utils.js";
+import { strFromU8, strToU8 } from "fflate";
 
 import type { FileAdapter, StoragePath } from "../../src/types/files";
-import { decodeBase64, encodeBase64 } from "../../src/utils/encoding";
+
+// With this argument, fflate maps each byte to one character, as btoa and atob expect.
+const IS_BINARY = true;
+
+const encodeBase64 = (bytes: Uint8Array): string => btoa(strFromU8(bytes, IS_BINARY));
+
+const decodeBase64 = (text: string): Uint8Array => strToU8(atob(text), IS_BINARY);
 
 // Tests pass data URIs, and in the browser Expo's libraries return blob URLs.
 const readUri = async (uri: string): Promise<Uint8Array> =>

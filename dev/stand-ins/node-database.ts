@@ -3,13 +3,13 @@ import { DatabaseSync } from "node:sqlite";
 
 import type { DatabaseAdapter, SqlExecutor } from "../../src/types/adapters";
 
-const createExecutor = (connection: DatabaseSync): SqlExecutor => ({
-  executeScript: async (script) => connection.exec(script),
+const createExecutor = (getConnection: () => DatabaseSync): SqlExecutor => ({
+  executeScript: async (script) => getConnection().exec(script),
   execute: async (statement, parameters = {}) => {
-    connection.prepare(statement).run(parameters);
+    getConnection().prepare(statement).run(parameters);
   },
   selectRows: async <Row>(statement: string, parameters = {}) =>
-    connection.prepare(statement).all(parameters) as Row[],
+    getConnection().prepare(statement).all(parameters) as Row[],
 });
 
 // expo-sqlite leaves foreign keys off.
@@ -21,7 +21,7 @@ export const createFileDatabase = (filePath: string): DatabaseAdapter => ({
   deleteDatabase: async () => rmSync(filePath, { force: true }),
   openConnection: async () => {
     const connection = openSqlite(filePath);
-    return { ...createExecutor(connection), close: async () => connection.close() };
+    return { ...createExecutor(() => connection), close: async () => connection.close() };
   },
 });
 
@@ -34,8 +34,20 @@ export const createMemoryDatabase = (): DatabaseAdapter => {
       connection = null;
     },
     openConnection: async () => {
-      connection ??= openSqlite(":memory:");
-      return { ...createExecutor(connection), close: async () => undefined };
+      const sharedConnection = (connection ??= openSqlite(":memory:"));
+      let isClosed = false;
+      const getOpenConnection = (): DatabaseSync => {
+        if (isClosed) {
+          throw new Error("The in-memory connection is closed");
+        }
+        return sharedConnection;
+      };
+      return {
+        ...createExecutor(getOpenConnection),
+        close: async () => {
+          isClosed = true;
+        },
+      };
     },
   };
 };

@@ -41,7 +41,7 @@ export const createExpoNotifications = (): NotificationAdapter => {
       return requests.map((request) => request.identifier);
     },
 
-    schedule: async ({ id, title, body, firearmId, fireAt }) => {
+    scheduleNotification: async ({ id, title, body, firearmId, fireAt }) => {
       await ensureChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
@@ -57,7 +57,7 @@ export const createExpoNotifications = (): NotificationAdapter => {
       });
     },
 
-    cancel: Notifications.cancelScheduledNotificationAsync,
+    cancelNotification: Notifications.cancelScheduledNotificationAsync,
 
     dismissDelivered: Notifications.dismissAllNotificationsAsync,
 

@@ -9,7 +9,7 @@ type Props = { children: ReactNode };
 
 /** Hides `children` without unmounting them, so a half-filled form survives the lock. */
 export const AppLockGate = ({ children }: Props) => {
-  const { state, unlock } = useAppLock();
+  const { state, unlockApp } = useAppLock();
   const isOpen = state === "open";
 
   return (
@@ -21,7 +21,7 @@ export const AppLockGate = ({ children }: Props) => {
       >
         {children}
       </View>
-      {!isOpen && <LockScreen onUnlock={state === "locked" ? unlock : undefined} />}
+      {!isOpen && <LockScreen onUnlock={state === "locked" ? unlockApp : undefined} />}
     </>
   );
 };

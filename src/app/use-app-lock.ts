@@ -11,7 +11,7 @@ const LOCK_TIMEOUT_MS = 60_000;
 type AppLock = {
   /** "covered" hides the log while the app is not active, without asking to unlock. */
   state: "open" | "covered" | "locked";
-  unlock: () => Promise<void>;
+  unlockApp: () => Promise<void>;
 };
 
 export const useAppLock = (): AppLock => {
@@ -40,7 +40,7 @@ export const useAppLock = (): AppLock => {
   const verifyOwner = async (): Promise<boolean> =>
     !(await authentication.isAvailable()) || authentication.authenticate("Unlock your log");
 
-  const unlock = (): Promise<void> =>
+  const unlockApp = (): Promise<void> =>
     verifyOwner().then((isOwner) => {
       if (isOwner) {
         // Android's passcode screen sends the app to the background.
@@ -48,7 +48,7 @@ export const useAppLock = (): AppLock => {
         setIsLocked(false);
       }
     });
-  const promptForUnlock = useEffectEvent(unlock);
+  const promptForUnlock = useEffectEvent(unlockApp);
 
   useEffect(() => {
     if (isLocked) {
@@ -58,5 +58,5 @@ export const useAppLock = (): AppLock => {
   }, [isLocked]);
 
   const unlockedState = isEnabled && !isActive ? "covered" : "open";
-  return { state: isLocked ? "locked" : unlockedState, unlock };
+  return { state: isLocked ? "locked" : unlockedState, unlockApp };
 };

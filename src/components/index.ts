@@ -18,7 +18,13 @@ export { FormScreen } from "./form/FormScreen";
 export { FormScrollView, useFieldReveal } from "./form/FormScrollView";
 export { NewPassphraseFields } from "./form/NewPassphraseFields";
 export { QuantityField } from "./form/QuantityField";
-export { CaliberField, DateField, RadioField, ToggleField } from "./form/select-fields";
+export {
+  CaliberField,
+  DateField,
+  FirearmField,
+  RadioField,
+  ToggleField,
+} from "./form/select-fields";
 export { SelectField, useSelectController } from "./form/SelectField";
 export {
   CountField,

@@ -8,11 +8,11 @@ export type QueryResult<Data> =
   { status: "loading" | "error"; data?: undefined } | { status: "ready"; data: Data };
 
 /**
- * Calls `load(...args)` while the screen has focus: at first, and whenever its data is stale.
+ * Calls `loadData(...args)` while the screen has focus: at first, and whenever its data is stale.
  * The previous data stays on screen during a reload. `args` are compared as JSON.
  */
 export const useLiveQuery = <Args extends unknown[], Data>(
-  load: (...args: Args) => Promise<Data>,
+  loadData: (...args: Args) => Promise<Data>,
   ...args: Args
 ): QueryResult<Data> => {
   const [result, setResult] = useState<QueryResult<Data>>({ status: "loading" });
@@ -23,7 +23,7 @@ export const useLiveQuery = <Args extends unknown[], Data>(
 
   const loadResult = useEffectEvent(async (): Promise<QueryResult<Data>> => {
     try {
-      return { status: "ready", data: await load(...args) };
+      return { status: "ready", data: await loadData(...args) };
     } catch {
       if (result.status !== "ready") {
         return { status: "error" };

@@ -18,7 +18,7 @@ export const eraseDeviceData = async (adapters: Adapters): Promise<void> => {
   await files.clearTemporaryFiles();
 
   for (const id of await notifications.listScheduledIds()) {
-    await notifications.cancel(id);
+    await notifications.cancelNotification(id);
   }
   await notifications.dismissDelivered();
 };

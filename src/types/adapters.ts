@@ -75,8 +75,8 @@ export type LocalNotification = {
 
 export type NotificationAdapter = PermissionAdapter & {
   listScheduledIds: () => Promise<string[]>;
-  schedule: (notification: LocalNotification) => Promise<void>;
-  cancel: (id: string) => Promise<void>;
+  scheduleNotification: (notification: LocalNotification) => Promise<void>;
+  cancelNotification: (id: string) => Promise<void>;
   dismissDelivered: () => Promise<void>;
   /** Also reports the tap that launched the app. Returns the function that unsubscribes. */
   subscribeToTaps: (listener: (firearmId: string) => void) => () => void;

@@ -1,4 +1,5 @@
 import type { StoragePath } from "./files";
+import type { Progress } from "./progress";
 import type { DateString } from "./records";
 
 export const EXPORT_FORMATS = ["pdf", "csv"] as const;
@@ -29,4 +30,4 @@ export type ExportCounts = {
 export type ExportFile = { path: StoragePath; mimeType: string };
 
 /** Awaited before each step, so a screen can draw before the step blocks the thread. */
-export type ExportProgressListener = (progress: { label: string; ratio: number }) => Promise<void>;
+export type ExportProgressListener = (progress: Progress) => Promise<void>;

@@ -1,12 +1,14 @@
 import type { FieldValues } from "react-hook-form";
 
+import { getFirearmName } from "../../domain/firearm";
 import { useServices } from "../../hooks/use-services";
-import type { DateString } from "../../types/records";
+import type { DateString, Firearm } from "../../types/records";
 import { toDateString } from "../../utils/dates";
 import { formatRelativeDate, toDate } from "../../utils/format-date";
 import { RadioChips } from "../chip/RadioChips";
 import { type CaliberSuggestions, requestCaliber } from "../sheet/request-caliber";
 import { requestDate } from "../sheet/request-date";
+import { requestFirearm } from "../sheet/request-firearm";
 import { ToggleRow, type ToggleRowProps } from "../toggle-row/ToggleRow";
 
 import { FieldFrame } from "./FieldFrame";
@@ -50,6 +52,33 @@ export const CaliberField = <Values extends FieldValues, Input>({
     {...props}
   />
 );
+
+type FirearmFieldProps = {
+  firearms: Firearm[];
+  /** Limits the options. The current value is shown either way. */
+  isSelectable?: (firearm: Firearm) => boolean;
+};
+
+export const FirearmField = <Values extends FieldValues, Input>({
+  firearms,
+  isSelectable = () => true,
+  ...props
+}: Omit<FieldProps<Values, Input>, "label"> & FirearmFieldProps) => {
+  const formatFirearm = (firearmId: string) => {
+    const firearm = firearms.find(({ id }) => id === firearmId);
+    return firearm ? getFirearmName(firearm) : null;
+  };
+
+  return (
+    <SelectField
+      label="Firearm"
+      placeholder="Choose"
+      formatValue={formatFirearm}
+      requestValue={(firearmId) => requestFirearm(firearms.filter(isSelectable), firearmId)}
+      {...props}
+    />
+  );
+};
 
 export const RadioField = <Values extends FieldValues, Input>({
   form,

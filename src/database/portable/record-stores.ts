@@ -4,6 +4,7 @@ import { groupBy } from "../../utils/collections";
 import type { RecordData, RecordType } from "../../validation/record-schemas";
 import type { RecordTable } from "../record-writes";
 import { type Columns, replaceRows } from "../statements";
+import { toFirearmColumns } from "../tables/firearms";
 import { toEventColumns } from "../tables/maintenance-events";
 import { toReminderColumns } from "../tables/reminder-rules";
 
@@ -92,12 +93,12 @@ const sessionStore: RecordStore<RecordData["session"]> = {
 };
 
 export const RECORD_STORES: { [Type in RecordType]: RecordStore<RecordData[Type]> } = {
-  firearm: createRowStore("firearms", {
+  firearm: createRowStore<RecordData["firearm"]>("firearms", {
     fromColumns: (row) => ({
       ...row,
       additionalCalibers: JSON.parse(String(row.additionalCalibers)),
     }),
-    toColumns: (data) => ({ ...data, additionalCalibers: JSON.stringify(data.additionalCalibers) }),
+    toColumns: toFirearmColumns,
   }),
   ammoLot: createRowStore("ammoLots"),
   ammoAdjustment: createRowStore("ammoAdjustments"),

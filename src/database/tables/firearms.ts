@@ -2,7 +2,7 @@ import type { SqlExecutor } from "../../types/adapters";
 import type { DispositionFields, FirearmFields } from "../../types/records";
 import type { FirearmWithRounds } from "../../types/views";
 import { markRecordDeleted, type RecordWrite, updateRecord, upsertRecord } from "../record-writes";
-import { selectColumn, selectNumber, selectRow } from "../statements";
+import { type Columns, selectColumn, selectNumber, selectRow } from "../statements";
 
 type FirearmRow = Omit<FirearmWithRounds, "additionalCalibers"> & { additionalCalibers: string };
 
@@ -18,6 +18,11 @@ const SELECT_FIREARMS = `
 const parseRow = (row: FirearmRow): FirearmWithRounds => ({
   ...row,
   additionalCalibers: JSON.parse(row.additionalCalibers) as string[],
+});
+
+export const toFirearmColumns = (fields: FirearmFields): Columns => ({
+  ...fields,
+  additionalCalibers: JSON.stringify(fields.additionalCalibers),
 });
 
 export const listFirearms = async (sql: SqlExecutor): Promise<FirearmWithRounds[]> =>
@@ -49,11 +54,7 @@ export const upsertFirearm = (
   sql: SqlExecutor,
   write: RecordWrite,
   fields: FirearmFields,
-): Promise<void> =>
-  upsertRecord(sql, "firearms", write, {
-    ...fields,
-    additionalCalibers: JSON.stringify(fields.additionalCalibers),
-  });
+): Promise<void> => upsertRecord(sql, "firearms", write, toFirearmColumns(fields));
 
 export const updateDisposition = (
   sql: SqlExecutor,

@@ -1,11 +1,10 @@
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+
 import type { Timestamp } from "../../types/records";
 import type { Activity, LotUsage, RangeDay, SessionSeries } from "../../types/statistics";
 import { sumBy } from "../../utils/collections";
 import { type CostTotal, getRoundsCost, sumCosts } from "../cost";
 import { sumRounds } from "../session";
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 export type ActivitySummary = Activity & {
   roundsPerSession: number;
@@ -18,8 +17,8 @@ export type ActivitySummary = Activity & {
 
 /** Counts local calendar days from 1 January 1970, so a difference ignores clock changes. */
 export const getEpochDay = (instant: Timestamp): number => {
-  const offsetMs = new Date(instant).getTimezoneOffset() * MINUTE_MS;
-  return Math.floor((instant - offsetMs) / DAY_MS);
+  const offsetMs = new Date(instant).getTimezoneOffset() * millisecondsInMinute;
+  return Math.floor((instant - offsetMs) / millisecondsInDay);
 };
 
 export const groupSessionsByDay = ({ startTimes, roundCounts }: SessionSeries): RangeDay[] => {

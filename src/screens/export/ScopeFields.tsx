@@ -2,14 +2,7 @@ import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
-import {
-  DateField,
-  InlineMessage,
-  RadioField,
-  requestFirearm,
-  SelectField,
-} from "../../components";
-import { getFirearmName } from "../../domain/firearm";
+import { DateField, FirearmField, InlineMessage, RadioField } from "../../components";
 import type { Firearm } from "../../types/records";
 
 import type { ExportFormProps } from "./export-form-props";
@@ -50,11 +43,6 @@ const DateRangeFields = ({ form, isEmpty }: Omit<Props, "firearms">) => {
 export const ScopeFields = ({ form, firearms, isEmpty }: Props) => {
   const kind = useWatch({ control: form.control, name: "scope.kind" });
 
-  const formatFirearm = (firearmId: string): string | null => {
-    const firearm = firearms.find(({ id }) => id === firearmId);
-    return firearm ? getFirearmName(firearm) : null;
-  };
-
   return (
     <>
       <RadioField
@@ -68,14 +56,7 @@ export const ScopeFields = ({ form, firearms, isEmpty }: Props) => {
         }}
       />
       {kind === "firearm" && (
-        <SelectField
-          form={form}
-          name="scope.firearmId"
-          label="Firearm"
-          placeholder="Choose"
-          formatValue={formatFirearm}
-          requestValue={(firearmId) => requestFirearm(firearms, firearmId)}
-        />
+        <FirearmField form={form} name="scope.firearmId" firearms={firearms} />
       )}
       {kind === "dateRange" && <DateRangeFields form={form} isEmpty={isEmpty} />}
     </>

@@ -1,14 +1,13 @@
 import {
   DateField,
+  FirearmField,
   FormScreen,
   MoneyField,
   NotesField,
   RadioField,
-  requestFirearm,
   SectionHeader,
-  SelectField,
 } from "../../components";
-import { getFirearmName, isOwned } from "../../domain/firearm";
+import { isOwned } from "../../domain/firearm";
 import { getEventTime, getKindSubject, MAINTENANCE_KIND_LABELS } from "../../domain/maintenance";
 import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useNow } from "../../hooks/use-now";
@@ -46,11 +45,6 @@ export const MaintenanceForm = ({ title, eventId, params, data }: Props) => {
     notes: event?.notes ?? "",
   }));
 
-  const formatFirearm = (firearmId: string) => {
-    const firearm = firearms.find(({ id }) => id === firearmId);
-    return firearm ? getFirearmName(firearm) : null;
-  };
-
   return (
     <FormScreen
       title={title}
@@ -70,13 +64,7 @@ export const MaintenanceForm = ({ title, eventId, params, data }: Props) => {
         }
       }
     >
-      <SelectField
-        form={form}
-        name="firearmId"
-        label="Firearm"
-        formatValue={formatFirearm}
-        requestValue={(firearmId) => requestFirearm(firearms.filter(isOwned), firearmId)}
-      />
+      <FirearmField form={form} name="firearmId" firearms={firearms} isSelectable={isOwned} />
       <RadioField form={form} name="kind" label="Kind" labelsByValue={MAINTENANCE_KIND_LABELS} />
       <PartField form={form} reminders={reminders} />
       <DateField form={form} name="date" label="Date" />

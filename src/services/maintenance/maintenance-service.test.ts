@@ -15,16 +15,19 @@ const getRoundsSinceCleaning = async (log) => (await loadDetail(log)).lastCleani
 const logCleaning = ({ services, firearm }, fields = {}) =>
   saveEvent(services, { firearmId: firearm.id, ...fields });
 
-const MARCH_ENTRY_WRITERS = {
-  earlySession: (log) => log.logRounds(300, { startedAt: toTimestamp("2026-03-01T10:00") }),
-  cleaning: (log) => logCleaning(log, { date: "2026-03-05" }),
-  lateSession: (log) => log.logRounds(100, { startedAt: toTimestamp("2026-03-10T10:00") }),
+const MARCH_ENTRIES = {
+  earlySession: { rounds: 300, localTime: "2026-03-01T10:00" },
+  cleaning: { date: "2026-03-05" },
+  lateSession: { rounds: 100, localTime: "2026-03-10T10:00" },
 };
 
-const createMarchLog = async (entryNames = Object.keys(MARCH_ENTRY_WRITERS)) => {
+const createMarchLog = async (entryNames = Object.keys(MARCH_ENTRIES)) => {
   const log = await createStockedLog();
   for (const name of entryNames) {
-    log[name] = await MARCH_ENTRY_WRITERS[name](log);
+    const { rounds, localTime, date } = MARCH_ENTRIES[name];
+    log[name] = rounds
+      ? await log.logRounds(rounds, { startedAt: toTimestamp(localTime) })
+      : await logCleaning(log, { date });
   }
   return log;
 };

@@ -28,12 +28,12 @@ export const createNotificationService = ({
 
     for (const id of scheduledIds) {
       if (!planned.some((notification) => notification.id === id)) {
-        await notifications.cancel(id);
+        await notifications.cancelNotification(id);
       }
     }
     for (const notification of planned) {
       if (!scheduledIds.includes(notification.id)) {
-        await notifications.schedule(notification);
+        await notifications.scheduleNotification(notification);
       }
     }
   };
@@ -63,7 +63,7 @@ export const createNotificationService = ({
       runBestEffort(async () => {
         if (statuses.length > 0 && (await notifications.getPermission()) === "granted") {
           for (const { reminder } of statuses) {
-            await notifications.schedule(createNotification(reminder, null));
+            await notifications.scheduleNotification(createNotification(reminder, null));
           }
         }
       }),

@@ -10,7 +10,7 @@ const DEBOUNCE_MS = 30_000;
 const FIRST_RETRY_MS = 15_000;
 const MAX_RETRY_MS = 10 * 60_000;
 
-/** Runs one sync at a time. Timers run only between `start` and the function that it returns. */
+/** Runs one sync at a time. `startScheduling` returns the function that stops the timers again. */
 export const createSyncScheduler = (context: ServiceContext, store: SyncStore) => {
   const { database, entitlement } = context;
   const enqueueTask = createTaskQueue();
@@ -38,7 +38,7 @@ export const createSyncScheduler = (context: ServiceContext, store: SyncStore) =
     }
   };
 
-  const start = (): (() => void) => {
+  const startScheduling = (): (() => void) => {
     isStarted = true;
     const unsubscribeFromCommits = database.subscribeToCommits((origin) => {
       if (origin === "local" && isMember()) {
@@ -61,5 +61,5 @@ export const createSyncScheduler = (context: ServiceContext, store: SyncStore) =
     };
   };
 
-  return { start, requestSync, syncPendingChanges };
+  return { startScheduling, requestSync, syncPendingChanges };
 };

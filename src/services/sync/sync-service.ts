@@ -37,9 +37,7 @@ export const createSyncService = async (context: ServiceContext) => {
 
   return {
     store,
-    startScheduling: scheduler.start,
-    requestSync: scheduler.requestSync,
-    syncPendingChanges: scheduler.syncPendingChanges,
+    ...scheduler,
 
     loadSyncSummary: (): Promise<SyncSummary> =>
       database.read(async (sql) => ({
