@@ -12,6 +12,7 @@ export { DeleteRecordButton } from "./delete-record-button/DeleteRecordButton";
 export { requestConfirmation } from "./dialog/request-confirmation";
 export { requestEraseConfirmation } from "./dialog/request-erase-confirmation";
 export { Divider } from "./divider/Divider";
+export { EmptyListMessage } from "./empty-list-message/EmptyListMessage";
 export { type Fact, FactList } from "./fact-list/FactList";
 export { FieldFrame } from "./form/FieldFrame";
 export { FormScreen } from "./form/FormScreen";
@@ -34,6 +35,7 @@ export {
   SuggestingField,
 } from "./form/text-fields";
 export { TextField } from "./form/TextField";
+export { useGuardedSave } from "./form/use-guarded-save";
 export { type HistoryItem, HistoryList } from "./history-list/HistoryList";
 export { HistoryRow } from "./history-row/HistoryRow";
 export { SessionRow } from "./history-row/SessionRow";

@@ -4,9 +4,9 @@ import { SectionList, View } from "react-native";
 import { useNow } from "../../hooks/use-now";
 import { groupBy } from "../../utils/collections";
 import { type DateValue, toDate } from "../../utils/format-date";
-import { AppText } from "../app-text/AppText";
 import { Button } from "../button/Button";
 import { Divider } from "../divider/Divider";
+import { EmptyListMessage } from "../empty-list-message/EmptyListMessage";
 import { PAGE_SCROLL_PROPS } from "../screen/page-scroll-props";
 import { SectionHeader } from "../section-header/SectionHeader";
 
@@ -47,11 +47,7 @@ export const HistoryList = ({
       stickySectionHeadersEnabled={false}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <AppText color="muted" className="px-4 py-6 text-center">
-          {emptyMessage}
-        </AppText>
-      }
+      ListEmptyComponent={<EmptyListMessage text={emptyMessage} />}
       ListFooterComponent={
         <View>
           {items.length < totalCount && (

@@ -3,7 +3,7 @@ import { FlatList, View } from "react-native";
 
 import { openOverlay } from "../../hooks/overlay-store";
 import { matchesQuery } from "../../utils/search-text";
-import { AppText } from "../app-text/AppText";
+import { EmptyListMessage } from "../empty-list-message/EmptyListMessage";
 import { OptionRow } from "../option-row/OptionRow";
 import { SearchBox } from "../text-box/SearchBox";
 
@@ -62,9 +62,7 @@ const OptionSheet = <Value,>({
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
         ListEmptyComponent={
-          <AppText color="muted" className="p-4">
-            Nothing matches. Check the spelling, or try fewer words.
-          </AppText>
+          <EmptyListMessage text="Nothing matches. Check the spelling, or try fewer words." />
         }
         ListFooterComponent={isSearchable ? undefined : footerView}
       />

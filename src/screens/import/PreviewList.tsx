@@ -5,6 +5,7 @@ import {
   AppText,
   Button,
   Divider,
+  EmptyListMessage,
   InlineMessage,
   PAGE_SCROLL_PROPS,
   SectionHeader,
@@ -151,9 +152,7 @@ export const PreviewList = ({
       }
       ListEmptyComponent={
         tab === "rows" ? (
-          <AppText color="muted" className="px-4 py-6 text-center">
-            No rows to show yet. Under Columns, check what each column holds.
-          </AppText>
+          <EmptyListMessage text="No rows to show yet. Under Columns, check what each column holds." />
         ) : undefined
       }
     />

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { requestConfirmation } from "../../components";
-import { useGuardedSave } from "../../components/form/use-guarded-save";
+import { requestConfirmation, useGuardedSave } from "../../components";
 import { showToast } from "../../hooks/toast-store";
 import { useServices } from "../../hooks/use-services";
 import { useShowFailure } from "../../hooks/use-show-failure";
