@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
@@ -13,6 +14,7 @@ const KINDS = {
 } as const;
 
 export const Toast = () => {
+  const navigation = useNavigation();
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
@@ -20,12 +22,14 @@ export const Toast = () => {
       return;
     }
     const timeout = setTimeout(() => hideToast(toast), KINDS[toast.kind].durationMs);
-    // A toast ends with the screen that showed it.
     return () => {
       clearTimeout(timeout);
-      hideToast(toast);
+      // A toast ends with its screen, but outlasts that screen's change from loading to loaded.
+      if (!navigation.isFocused()) {
+        hideToast(toast);
+      }
     };
-  }, [toast]);
+  }, [toast, navigation]);
 
   if (!toast) {
     return null;
