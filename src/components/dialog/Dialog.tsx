@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "../app-text/AppText";
 import { ButtonRow } from "../button/ButtonRow";
+import { FormScrollView } from "../form/FormScrollView";
 import { OverlayTitle } from "../overlay/OverlayTitle";
 import { Panel } from "../panel/Panel";
 
@@ -11,15 +12,13 @@ type Props = { title: string; message?: string; actions: ReactNode; children?: R
 export const Dialog = ({ title, message, actions, children }: Props) => (
   <View role="alertdialog" aria-modal aria-label={title} className="mx-4 my-auto shrink pb-6">
     <Panel className="shrink gap-4">
-      <ScrollView
-        className="grow-0"
-        contentContainerClassName="gap-2.5"
-        keyboardShouldPersistTaps="handled"
-      >
-        <OverlayTitle title={title} />
-        {message !== undefined && <AppText color="muted">{message}</AppText>}
+      <FormScrollView style={{ flexGrow: 0 }} contentContainerStyle={{ padding: 0 }}>
+        <View className="gap-2.5">
+          <OverlayTitle title={title} />
+          {message !== undefined && <AppText color="muted">{message}</AppText>}
+        </View>
         {children}
-      </ScrollView>
+      </FormScrollView>
       <ButtonRow>{actions}</ButtonRow>
     </Panel>
   </View>

@@ -2,10 +2,9 @@ import { useState } from "react";
 
 import { dismissOverlay, openOverlay } from "../../hooks/overlay-store";
 import { Button } from "../button/Button";
-import { FieldFrame } from "../form/FieldFrame";
-import { TextBox } from "../text-box/TextBox";
 
 import { Dialog } from "./Dialog";
+import { DialogField } from "./DialogField";
 
 const CONFIRMATION_WORD = "DELETE";
 const INPUT_LABEL = `Type ${CONFIRMATION_WORD} to confirm`;
@@ -32,15 +31,13 @@ const EraseDialog = ({ title, message, onConfirm }: Props) => {
         </>
       }
     >
-      <FieldFrame label={INPUT_LABEL}>
-        <TextBox
-          aria-label={INPUT_LABEL}
-          value={text}
-          onChangeText={setText}
-          autoCapitalize="characters"
-          returnKeyType="done"
-        />
-      </FieldFrame>
+      <DialogField
+        label={INPUT_LABEL}
+        value={text}
+        onChangeText={setText}
+        autoCapitalize="characters"
+        returnKeyType="done"
+      />
     </Dialog>
   );
 };

@@ -3,6 +3,7 @@ import {
   Keyboard,
   ScrollView,
   type ScrollViewInstance,
+  type ScrollViewProps,
   View,
   type ViewInstance,
 } from "react-native";
@@ -22,10 +23,10 @@ export const useFieldReveal = (): [FieldRef, () => void] => {
   return [fieldRef, () => revealField(fieldRef)];
 };
 
-type Props = { children: ReactNode };
+type Props = Pick<ScrollViewProps, "style" | "contentContainerStyle"> & { children: ReactNode };
 
 /** Keeps the active field in view, with its error and suggestions, as the keyboard opens. */
-export const FormScrollView = ({ children }: Props) => {
+export const FormScrollView = ({ children, ...styleProps }: Props) => {
   const scrollRef = useRef<ScrollViewInstance>(null);
   const contentRef = useRef<ViewInstance>(null);
   const activeFieldRef = useRef<FieldRef>(null);
@@ -56,6 +57,7 @@ export const FormScrollView = ({ children }: Props) => {
   return (
     <ScrollView
       {...PAGE_SCROLL_PROPS}
+      {...styleProps}
       ref={scrollRef}
       scrollEventThrottle={50}
       onScroll={({ nativeEvent }) => {

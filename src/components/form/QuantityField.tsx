@@ -7,9 +7,8 @@ import { formatCount } from "../../utils/format-number";
 import { parseWholeNumber } from "../../utils/parse-number";
 import { Button } from "../button/Button";
 import { Dialog } from "../dialog/Dialog";
-import { TextBox } from "../text-box/TextBox";
+import { DialogField } from "../dialog/DialogField";
 
-import { FieldFrame } from "./FieldFrame";
 import { CountField } from "./text-fields";
 import type { TextFieldProps } from "./TextField";
 
@@ -19,17 +18,15 @@ const FactorInput = ({ label, value, onChangeText }: FactorProps) => {
   const isInvalid = value.trim() !== "" && parseWholeNumber(value) === null;
 
   return (
-    <FieldFrame label={label} error={isInvalid ? `${label} must be a whole number` : undefined}>
-      <TextBox
-        aria-label={label}
-        value={value}
-        onChangeText={onChangeText}
-        isInvalid={isInvalid}
-        isLarge
-        keyboardType="number-pad"
-        selectTextOnFocus
-      />
-    </FieldFrame>
+    <DialogField
+      label={label}
+      error={isInvalid ? `${label} must be a whole number` : undefined}
+      value={value}
+      onChangeText={onChangeText}
+      isLarge
+      keyboardType="number-pad"
+      selectTextOnFocus
+    />
   );
 };
 
