@@ -9,6 +9,7 @@ import { FONT_ASSETS } from "../theme/fonts";
 import type { Adapters } from "../types/adapters";
 
 import { AppShell } from "./AppShell";
+import { ErrorBoundary } from "./ErrorBoundary";
 
 type StartupResult = { services: Services } | { services: null; error: unknown };
 
@@ -45,7 +46,9 @@ export const Startup = ({ adapters }: Props) => {
   }
   return result.services ? (
     <ServicesContext value={result.services}>
-      <AppShell />
+      <ErrorBoundary>
+        <AppShell />
+      </ErrorBoundary>
     </ServicesContext>
   ) : (
     <StartupErrorScreen error={result.error} adapters={adapters} />
