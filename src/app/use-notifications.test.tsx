@@ -1,6 +1,6 @@
 import { act, waitFor } from "@testing-library/react-native";
 
-import { expectLabel, openTab, press, renderApp } from "../../test/support/app-driver";
+import { expectLabel, openFirearmDetail, press, renderApp } from "../../test/support/app-driver";
 import { createStockedLog } from "../../test/support/stocked-log";
 
 it("does not ask for permission at launch", async () => {
@@ -13,9 +13,8 @@ it("does not ask for permission at launch", async () => {
 
 it("schedules notifications when the suggested reminders are added", async () => {
   const { services } = await createStockedLog();
-  await renderApp(services.adapters);
-  await openTab("Firearms");
-  await press(/^Glock 19/);
+  await openFirearmDetail(services.adapters);
+  await press("Review suggestions");
 
   await press("Add 4 reminders");
 

@@ -52,3 +52,21 @@ export const expectNoText = (text) => expect(screen.queryByText(text)).not.toBeO
 
 export const expectLabel = async (label) =>
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+
+export const openFirearmDetail = async (adapters) => {
+  await renderApp(adapters);
+  await openTab("Firearms");
+  await press(/^Glock 19/);
+};
+
+export const openAmmoDetail = async (adapters) => {
+  await renderApp(adapters);
+  await openTab("Ammo");
+  await press(/^Federal/);
+};
+
+export const openSettingsRow = async (adapters, name) => {
+  await renderApp(adapters);
+  await press("Settings");
+  await press(name);
+};

@@ -4,10 +4,18 @@ import { AppText } from "../app-text/AppText";
 import { InlineMessage } from "../inline-message/InlineMessage";
 import { ToggleRow, type ToggleRowProps } from "../toggle-row/ToggleRow";
 
-type Props = Pick<ToggleRowProps, "role" | "isOn" | "onChange"> & { schedule: CatalogSchedule };
+type Props = Pick<ToggleRowProps, "role" | "isOn" | "onChange"> & {
+  schedule: CatalogSchedule;
+  showsReason?: boolean;
+};
 
-export const ScheduleOption = ({ schedule, ...toggleProps }: Props) => (
-  <ToggleRow label={schedule.title} detail={schedule.reason} {...toggleProps}>
+export const ScheduleOption = ({ schedule, showsReason = true, ...toggleProps }: Props) => (
+  <ToggleRow
+    label={schedule.title}
+    detail={showsReason ? schedule.reason : undefined}
+    accessibilityHint={`${formatInterval(schedule)}. ${schedule.reason}`}
+    {...toggleProps}
+  >
     <AppText variant="meta">{formatInterval(schedule)}</AppText>
   </ToggleRow>
 );

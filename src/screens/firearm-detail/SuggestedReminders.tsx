@@ -1,45 +1,41 @@
-import { useState } from "react";
+import { View } from "react-native";
 
-import { Button, Card, ScheduleDisclaimer, ScheduleOption } from "../../components";
+import { AppText, Button, Card } from "../../components";
 import { listSuggestedSchedules } from "../../domain/schedule-catalog";
 import { runAction } from "../../hooks/run-action";
 import { showToast } from "../../hooks/toast-store";
 import { useServices } from "../../hooks/use-services";
 import type { Firearm } from "../../types/records";
-import { toggleItem } from "../../utils/collections";
 import { formatQuantity } from "../../utils/format-number";
+
+import { requestSchedules } from "./request-schedules";
 
 type Props = { firearm: Firearm };
 
 export const SuggestedReminders = ({ firearm }: Props) => {
   const { reminders } = useServices();
-  const [uncheckedIds, setUncheckedIds] = useState<string[]>([]);
   const schedules = listSuggestedSchedules(firearm.type);
-  const checkedSchedules = schedules.filter(({ id }) => !uncheckedIds.includes(id));
-  const checkedCount = formatQuantity(checkedSchedules.length, "reminder");
 
   const addReminders = async () => {
-    await reminders.addSuggestedReminders(firearm.id, checkedSchedules);
-    showToast(`${checkedCount} added.`);
+    const checkedSchedules = await requestSchedules(schedules);
+    if (checkedSchedules) {
+      await reminders.addSuggestedReminders(firearm.id, checkedSchedules);
+      showToast(`${formatQuantity(checkedSchedules.length, "reminder")} added.`);
+    }
   };
 
   return (
-    <Card className="gap-1">
-      <ScheduleDisclaimer />
-      {schedules.map((schedule) => (
-        <ScheduleOption
-          key={schedule.id}
-          role="checkbox"
-          schedule={schedule}
-          isOn={checkedSchedules.includes(schedule)}
-          onChange={() => setUncheckedIds(toggleItem(uncheckedIds, schedule.id))}
-        />
-      ))}
+    <Card className="gap-2.5">
+      <View>
+        <AppText variant="name">No reminders yet</AppText>
+        <AppText variant="meta" color="muted">
+          Know when care is due. Suggested:{" "}
+          {schedules.map(({ title }) => title.toLowerCase()).join(", ")}.
+        </AppText>
+      </View>
       <Button
         variant="outlined"
-        icon="plus"
-        label={`Add ${checkedCount}`}
-        isDisabled={checkedSchedules.length === 0}
+        label="Review suggestions"
         onPress={() => runAction(addReminders)}
       />
     </Card>

@@ -1,10 +1,8 @@
-import { expectText, fill, openTab, press, renderApp } from "../../../test/support/app-driver";
+import { expectText, fill, openFirearmDetail, press } from "../../../test/support/app-driver";
 import { createStockedLog } from "../../../test/support/stocked-log";
 
 beforeEach(async () => {
-  await renderApp((await createStockedLog()).services.adapters);
-  await openTab("Firearms");
-  await press(/^Glock 19/);
+  await openFirearmDetail((await createStockedLog()).services.adapters);
   await press("Add reminder");
 });
 

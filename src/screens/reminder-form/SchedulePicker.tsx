@@ -34,6 +34,7 @@ export const SchedulePicker = ({ form, suggestions }: Props) => {
               key={schedule.id}
               role="radio"
               schedule={schedule}
+              showsReason={schedule.id === catalogId}
               isOn={schedule.id === catalogId}
               onChange={() => applySchedule(schedule)}
             />
