@@ -3,7 +3,7 @@ import { z } from "zod";
 import calibers from "../assets/catalogs/calibers.json";
 import models from "../assets/catalogs/models.json";
 import schedules from "../assets/catalogs/schedules.json";
-import { normalizeCaliber } from "../src/domain/caliber";
+import { CARTRIDGE_SHAPES, normalizeCaliber } from "../src/domain/caliber";
 import type { FirearmType, MaintenanceKind } from "../src/types/records";
 
 const FIREARM_TYPES = ["pistol", "revolver", "rifle", "shotgun", "other"] satisfies FirearmType[];
@@ -13,7 +13,11 @@ const idSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
 const trimmedLineSchema = z.string().regex(/^\S(.*\S)?$/);
 const nameSchema = trimmedLineSchema.max(60);
 
-const caliberSchema = z.strictObject({ name: nameSchema, aliases: z.array(nameSchema) });
+const caliberSchema = z.strictObject({
+  name: nameSchema,
+  shape: z.enum(CARTRIDGE_SHAPES),
+  aliases: z.array(nameSchema),
+});
 
 const modelSchema = z.strictObject({
   id: idSchema,

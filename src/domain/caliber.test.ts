@@ -1,6 +1,12 @@
 import calibers from "../../assets/catalogs/calibers.json";
 
-import { getCaliberKey, isSameCaliber, normalizeCaliber, searchCalibers } from "./caliber";
+import {
+  getCaliberKey,
+  getCartridgeShape,
+  isSameCaliber,
+  normalizeCaliber,
+  searchCalibers,
+} from "./caliber";
 
 describe("normalizeCaliber", () => {
   it.each([
@@ -197,5 +203,16 @@ describe("searchCalibers", () => {
 
   it("returns no names for an unknown caliber", () => {
     expect(searchCalibers("zipper")).toEqual([]);
+  });
+});
+
+describe("getCartridgeShape", () => {
+  it.each([
+    ["9x19", "pistolCartridge"],
+    [".308 Winchester", "rifleCartridge"],
+    ["12 ga", "shotshell"],
+    ["An unlisted wildcat", "rifleCartridge"],
+  ])("draws %j as a %s", (caliber, expected) => {
+    expect(getCartridgeShape(caliber)).toBe(expected);
   });
 });

@@ -1,6 +1,10 @@
 import calibers from "../../assets/catalogs/calibers.json";
 import { compactText, foldText, removePunctuation, splitWords } from "../utils/search-text";
 
+export const CARTRIDGE_SHAPES = ["pistolCartridge", "rifleCartridge", "shotshell"] as const;
+
+export type CartridgeShape = (typeof CARTRIDGE_SHAPES)[number];
+
 type SearchEntry = {
   name: string;
   compactName: string;
@@ -69,6 +73,13 @@ export const getCaliberKey = (input: string): string => normalizeCaliber(input).
 
 export const isSameCaliber = (first: string, second: string): boolean =>
   getCaliberKey(first) === getCaliberKey(second);
+
+/** Selects a drawing only: a rimfire rifle's ammunition has the shape of a pistol cartridge. */
+export const getCartridgeShape = (caliber: string): CartridgeShape => {
+  const catalogName = normalizeCaliber(caliber);
+  const entry = calibers.find(({ name }) => name === catalogName);
+  return CARTRIDGE_SHAPES.find((shape) => shape === entry?.shape) ?? "rifleCartridge";
+};
 
 /**
  * Returns the catalogue names that match `query`, ranked: exact spelling, name prefix, alias prefix,

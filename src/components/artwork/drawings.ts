@@ -1,5 +1,7 @@
+import type { CartridgeShape } from "../../domain/caliber";
+
 export type ArtworkName =
-  "pistol" | "revolver" | "rifle" | "shotgun" | "target" | "cartridge" | "vault";
+  "pistol" | "revolver" | "rifle" | "shotgun" | "target" | "vault" | CartridgeShape;
 
 type Drawing = {
   width: number;
@@ -125,7 +127,25 @@ export const DRAWINGS: Record<ArtworkName, Drawing> = {
       "M82 67 V53 M82 85 V99 M73 76 H59 M91 76 H105 M124 62 V90",
     ],
   },
-  cartridge: {
+  pistolCartridge: {
+    width: 140,
+    height: 60,
+    outlines: [
+      "M8 9 H14 V14 H19 L25 9 L90 11 V49 L25 51 L19 46 H14 V51 H8 Z",
+      "M90 12 H98 Q126 14 132 26 Q134 30 132 34 Q126 46 98 48 H90 Z",
+    ],
+    details: ["M25 9 V51 M34 18 H80 M98 19 Q112 20 120 24"],
+  },
+  shotshell: {
+    width: 180,
+    height: 60,
+    outlines: [
+      "M8 4 H14 V8 H46 V52 H14 V56 H8 Z",
+      "M46 9 H165 Q172 9 172 16 V44 Q172 51 165 51 H46 Z",
+    ],
+    details: ["M14 8 V52 M38 8 V52 M163 9 V51 M54 18 H155 M54 26 H155 M54 34 H155 M54 42 H155"],
+  },
+  rifleCartridge: {
     width: 240,
     height: 60,
     outlines: [

@@ -12,7 +12,7 @@ type Props = { artwork: ArtworkName; title: string; message: string; children?: 
 export const PromptPanel = ({ artwork, title, message, children }: Props) => (
   <Panel hasGrid className="gap-3">
     <View className="items-center py-1">
-      <Artwork name={artwork} width={190} height={artwork === "cartridge" ? 56 : 116} />
+      <Artwork name={artwork} width={190} height={artwork === "rifleCartridge" ? 56 : 116} />
     </View>
     <View className="gap-1">
       <AppText role="heading" variant="heading">

@@ -12,6 +12,7 @@ import {
   StockMeter,
 } from "../../components";
 import { formatGrain, getProductName } from "../../domain/ammo-lot";
+import { getCartridgeShape } from "../../domain/caliber";
 import { formatDuration, USAGE_WINDOW_DAYS } from "../../domain/stock-forecast";
 import type { AmmoDetail } from "../../services/ammo/ammo-service";
 import { formatCount, formatRounds, pluralize } from "../../utils/format-number";
@@ -22,20 +23,20 @@ type Props = { detail: AmmoDetail };
 export const LotSummary = ({ detail: { lot, roundsFired, sessionCount, daysLeft } }: Props) => (
   <View className="gap-3.5">
     <Panel hasGrid className="gap-3">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
-          <AppText role="heading" variant="heading">
-            {getProductName(lot)}
-          </AppText>
-          <AppText variant="meta" color="muted">
+      <View>
+        <AppText role="heading" variant="heading">
+          {getProductName(lot)}
+        </AppText>
+        <View className="flex-row items-start gap-2">
+          <AppText variant="meta" color="muted" className="flex-1">
             {joinDetails(
               lot.caliber,
               formatGrain(lot.grain),
               lot.quantityOnHand === 0 && "Depleted",
             )}
           </AppText>
+          <StockBadge lot={lot} />
         </View>
-        <StockBadge lot={lot} />
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Stat
@@ -44,7 +45,7 @@ export const LotSummary = ({ detail: { lot, roundsFired, sessionCount, daysLeft 
           label="On hand"
           color={getStockColor(lot)}
         />
-        <Artwork name="cartridge" width={150} height={44} />
+        <Artwork name={getCartridgeShape(lot.caliber)} width={150} height={44} />
       </View>
       <StockMeter lot={lot} />
       {daysLeft !== null && (

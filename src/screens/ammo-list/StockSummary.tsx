@@ -10,7 +10,7 @@ export const StockSummary = ({ list: { groups, stockValue, currency } }: Props) 
   if (groups.length === 0) {
     return (
       <PromptPanel
-        artwork="cartridge"
+        artwork="rifleCartridge"
         title="No ammunition on hand"
         message="Add what you buy. Each session you log comes off your stock, so you know what is left."
       />

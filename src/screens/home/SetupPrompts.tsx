@@ -25,7 +25,7 @@ export const SetupPrompts = ({ needsFirearm, needsAmmo }: Props) => {
       )}
       {needsAmmo && (
         <PromptPanel
-          artwork="cartridge"
+          artwork="rifleCartridge"
           title="Add ammunition"
           message="Each session you log comes off your stock."
         >
