@@ -25,7 +25,11 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => (
           role={TAB_ROLE}
           aria-label={name}
           aria-selected={isSelected}
-          onPress={() => navigation.navigate(name)}
+          onPress={() => {
+            // useScrollToTop listens for this event.
+            navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+            navigation.navigate(name);
+          }}
           className="flex-1 items-center gap-0.5 py-2 active:bg-divider"
         >
           <Icon

@@ -54,12 +54,14 @@ export const createLineDraft = (options: LineOptions, requestedFirearmId?: strin
     : { firearmId: UNSELECTED, lotId: UNSELECTED, rounds: "" };
 };
 
-/** Leaves out firearms that are gone, and never puts another lot in the place of one. */
+/** False when the line's firearm is deleted or no longer owned. */
+export const isRepeatable = (options: LineOptions, line: SessionLine): boolean =>
+  options.firearms.some((firearm) => firearm.id === line.firearmId && isOwned(firearm));
+
+/** Never substitutes a lot: one that no longer fits is left for the owner to choose. */
 export const repeatLines = (options: LineOptions, lines: SessionLine[]): LineDraft[] =>
   lines
-    .filter((line) =>
-      options.firearms.some((firearm) => firearm.id === line.firearmId && isOwned(firearm)),
-    )
+    .filter((line) => isRepeatable(options, line))
     .map(({ firearmId, lotId, rounds }) => ({
       firearmId,
       lotId: lotId === null || isCompatibleLot(options, firearmId, lotId) ? lotId : UNSELECTED,

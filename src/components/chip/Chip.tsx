@@ -23,7 +23,7 @@ export const Chip = ({
     aria-label={accessibilityLabel}
     aria-checked={isSelected}
     onPress={onPress}
-    className={`min-h-12 min-w-12 max-w-full items-center justify-center border px-2.5 ${
+    className={`min-h-12 min-w-12 max-w-full items-center justify-center border px-2 ${
       isSelected ? "border-primary bg-primary active:bg-chart" : "border-outline active:bg-divider"
     } ${className}`}
   >

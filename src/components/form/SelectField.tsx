@@ -76,7 +76,7 @@ export const SelectField = <Values extends FieldValues, Input, Value>({
           <AppText
             variant="input"
             color={text === null ? "muted" : "foreground"}
-            numberOfLines={2}
+            numberOfLines={3}
             className="flex-1"
           >
             {text ?? placeholder}

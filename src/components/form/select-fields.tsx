@@ -1,11 +1,13 @@
-import type { FieldValues } from "react-hook-form";
+import { type FieldValues, type PathValue, useWatch } from "react-hook-form";
 
 import { getFirearmName } from "../../domain/firearm";
+import { setFieldValue } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
 import type { DateString, Firearm } from "../../types/records";
 import { toDateString } from "../../utils/dates";
 import { formatRelativeDate, toDate } from "../../utils/format-date";
 import { RadioChips } from "../chip/RadioChips";
+import { SuggestionChips } from "../chip/SuggestionChips";
 import { type CaliberSuggestions, requestCaliber } from "../sheet/request-caliber";
 import { requestDate } from "../sheet/request-date";
 import { requestFirearm } from "../sheet/request-firearm";
@@ -43,15 +45,30 @@ export const DateField = <Values extends FieldValues, Input>(
 export const CaliberField = <Values extends FieldValues, Input>({
   suggestions,
   ...props
-}: Omit<FieldProps<Values, Input>, "label"> & { suggestions: CaliberSuggestions }) => (
-  <SelectField
-    label="Caliber"
-    placeholder="Choose or type"
-    formatValue={(caliber: string) => caliber || null}
-    requestValue={(caliber) => requestCaliber(suggestions, caliber)}
-    {...props}
-  />
-);
+}: Omit<FieldProps<Values, Input>, "label"> & { suggestions: CaliberSuggestions }) => {
+  const { form, name } = props;
+  const isEmpty = useWatch({ control: form.control, name }) === "";
+
+  return (
+    <SelectField
+      label="Caliber"
+      placeholder="Choose or type"
+      formatValue={(caliber: string) => caliber || null}
+      requestValue={(caliber) => requestCaliber(suggestions, caliber)}
+      footer={
+        isEmpty && (
+          <SuggestionChips
+            suggestions={suggestions.calibers}
+            onSelect={(caliber) =>
+              setFieldValue(form, name, caliber as PathValue<Values, typeof name>)
+            }
+          />
+        )
+      }
+      {...props}
+    />
+  );
+};
 
 type FirearmFieldProps = {
   firearms: Firearm[];

@@ -1,11 +1,10 @@
 import { useState } from "react";
 import { type FieldValues, type PathValue, useWatch } from "react-hook-form";
-import { ScrollView } from "react-native";
 
 import { setFieldValue } from "../../hooks/use-schema-form";
 import { matchesQuery } from "../../utils/search-text";
 import { IconButton } from "../button/IconButton";
-import { Chip } from "../chip/Chip";
+import { SuggestionChips } from "../chip/SuggestionChips";
 
 import { TextField, type TextFieldProps } from "./TextField";
 
@@ -61,22 +60,10 @@ export const SuggestingField = <Values extends FieldValues, Input>({
     <TextField
       autoCapitalize="words"
       footer={
-        matches.length > 0 && (
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-2 pt-0.5"
-          >
-            {matches.map((match) => (
-              <Chip
-                key={match}
-                label={match}
-                onPress={() => setFieldValue(form, name, match as PathValue<Values, typeof name>)}
-              />
-            ))}
-          </ScrollView>
-        )
+        <SuggestionChips
+          suggestions={matches}
+          onSelect={(match) => setFieldValue(form, name, match as PathValue<Values, typeof name>)}
+        />
       }
       {...props}
     />

@@ -7,18 +7,18 @@ import type { IconName } from "../icon/icon-paths";
 
 type Props = { text: string; tone?: "danger" | "warning" | "muted"; icon?: IconName };
 
-/** An error, warning or hint beside what it refers to. Errors are announced. */
+/** An error, warning or hint beside what it refers to. Errors and warnings are announced. */
 export const InlineMessage = ({ text, tone = "danger", icon }: Props) => {
-  const isError = tone === "danger";
+  const isAlert = tone !== "muted";
 
   useEffect(() => {
-    if (isError) {
+    if (isAlert) {
       AccessibilityInfo.announceForAccessibility(text);
     }
-  }, [isError, text]);
+  }, [isAlert, text]);
 
   return (
-    <View accessible role={isError ? "alert" : undefined} className="max-w-full flex-row gap-2">
+    <View accessible role={isAlert ? "alert" : undefined} className="max-w-full flex-row gap-2">
       <View className="pt-px">
         <Icon name={icon ?? (tone === "muted" ? "info" : "warning")} color={tone} size={16} />
       </View>

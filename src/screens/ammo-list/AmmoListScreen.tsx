@@ -1,3 +1,5 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef } from "react";
 import { SectionList } from "react-native";
 
 import {
@@ -43,6 +45,8 @@ const LotSectionHeader = ({ section: { group, data } }: { section: Section }) =>
 export const AmmoListScreen = () => {
   const openCreateForm = useOpenCreateForm();
   const { status, data: list } = useLiveQuery(useServices().ammo.loadAmmoList);
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
 
   return (
     <TabScreen
@@ -59,6 +63,7 @@ export const AmmoListScreen = () => {
       {list ? (
         <SectionList
           {...PAGE_SCROLL_PROPS}
+          ref={scrollRef}
           sections={toSections(list)}
           renderItem={({ item, section }) => <LotCard lot={item} isCompact={!section.group} />}
           renderSectionHeader={({ section }) => <LotSectionHeader section={section} />}

@@ -2,10 +2,13 @@ import { ScrollView } from "react-native";
 import { useStore } from "zustand";
 
 import { Button, PAGE_SCROLL_PROPS, StackScreen } from "../../components";
+import { SYNC_STATUS_TEXTS } from "../../domain/sync-status";
 import { runAction } from "../../hooks/run-action";
+import { showToast } from "../../hooks/toast-store";
 import { useIsPro } from "../../hooks/use-is-pro";
 import { useServices } from "../../hooks/use-services";
 import { useSyncStatus } from "../../hooks/use-sync-status";
+import { getSyncStatus } from "../../services/sync/sync-store";
 import type { StackProps } from "../../types/navigation";
 
 import { BackupIntroduction } from "./BackupIntroduction";
@@ -17,6 +20,17 @@ export const BackupScreen = ({ navigation }: StackProps<"Backup">) => {
   const membership = useStore(sync.store, (snapshot) => snapshot.membership);
   const status = useSyncStatus();
   const isPro = useIsPro();
+
+  // The status panel may be scrolled out of view, and iOS does not announce its changes.
+  const syncNow = async () => {
+    await sync.requestSync("full");
+    const result = getSyncStatus(sync.store.getState(), isPro);
+    if (result === "idle") {
+      showToast("Sync finished.");
+    } else if (result !== "off") {
+      showToast(`Not synced. ${SYNC_STATUS_TEXTS[result].label}.`, "error");
+    }
+  };
 
   const renderActions = () => {
     if (!isPro) {
@@ -59,7 +73,7 @@ export const BackupScreen = ({ navigation }: StackProps<"Backup">) => {
             icon="sync"
             label="Sync now"
             isDisabled={status === "syncing"}
-            onPress={() => runAction(() => sync.requestSync("full"))}
+            onPress={() => runAction(syncNow)}
             className="grow"
           />
         );

@@ -64,3 +64,22 @@ it("leaves after Discard", async () => {
 
   await expectText("Add your first firearm");
 });
+
+it("offers the calibers of a model that has several as chips", async () => {
+  await fill("Make", "mossberg 500");
+  await press(/^Mossberg 500, /);
+
+  await press("20 Gauge");
+
+  await expectLabel("Caliber: 20 Gauge");
+});
+
+it("still shows the result of a save once Firearm Detail has loaded", async () => {
+  await fill("Make", "glock 19");
+  await press(/^Glock 19, /);
+
+  await press("Save firearm");
+
+  await expectLabel("Total rounds: 0");
+  await expectText("Glock 19 added.");
+});

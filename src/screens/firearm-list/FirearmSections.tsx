@@ -1,4 +1,5 @@
-import { memo } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { memo, useRef } from "react";
 import { SectionList } from "react-native";
 
 import {
@@ -16,6 +17,9 @@ import { FirearmCard } from "./FirearmCard";
 type Props = { firearms: FirearmOverview[]; query: string; onChangeQuery: (query: string) => void };
 
 export const FirearmSections = memo(({ firearms, query, onChangeQuery }: Props) => {
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
+
   const matches = firearms.filter(({ firearm }) => matchesFirearm(firearm, query));
   const sections = [
     { key: "owned", data: matches.filter(({ firearm }) => isOwned(firearm)) },
@@ -42,6 +46,7 @@ export const FirearmSections = memo(({ firearms, query, onChangeQuery }: Props) 
   return (
     <SectionList
       {...PAGE_SCROLL_PROPS}
+      ref={scrollRef}
       sections={sections}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section }) =>

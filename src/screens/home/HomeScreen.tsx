@@ -1,3 +1,5 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 
 import {
@@ -17,6 +19,7 @@ import { formatCount, pluralize } from "../../utils/format-number";
 
 import { BackupNotice } from "./BackupNotice";
 import { DueSection } from "./DueSection";
+import { ExistingLogButton } from "./ExistingLogButton";
 import { LastSessionSection } from "./LastSessionSection";
 import { LowStockSection } from "./LowStockSection";
 import { SetupPrompts } from "./SetupPrompts";
@@ -26,6 +29,8 @@ const TITLE = "RangeTally";
 export const HomeScreen = () => {
   const openCreateForm = useOpenCreateForm();
   const { status, data: home } = useLiveQuery(useServices().home.loadHome);
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
 
   if (!home) {
     return (
@@ -59,7 +64,7 @@ export const HomeScreen = () => {
 
   return (
     <TabScreen title={TITLE} hasCursor actions={actions}>
-      <ScrollView {...PAGE_SCROLL_PROPS}>
+      <ScrollView {...PAGE_SCROLL_PROPS} ref={scrollRef}>
         <BackupNotice />
         {!isEmpty && (
           <View className="mb-3.5">
@@ -91,7 +96,8 @@ export const HomeScreen = () => {
         )}
         <SetupPrompts needsFirearm={firearmCount === 0} needsAmmo={lotCount === 0} />
         {isEmpty && (
-          <View className="mt-5 items-center">
+          <View className="mt-1 items-center gap-1">
+            <ExistingLogButton />
             <InlineMessage tone="muted" icon="lock" text="No account. Stays on this phone." />
           </View>
         )}

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { ScrollView } from "react-native";
 
 import {
@@ -9,12 +10,13 @@ import {
   StackScreen,
 } from "../../components";
 import { LIMIT_LABELS } from "../../domain/free-limits";
+import { showToast } from "../../hooks/toast-store";
 import { useExclusiveAction } from "../../hooks/use-exclusive-action";
-import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useServices } from "../../hooks/use-services";
 import { useTaskProgress } from "../../hooks/use-task-progress";
 import { isPresentPhoto } from "../../services/transfer/file-format";
 import type { UnlockedFile } from "../../services/transfer/read-transfer-file";
+import type { StackProps } from "../../types/navigation";
 import { formatDate } from "../../utils/format-date";
 import { formatCount } from "../../utils/format-number";
 
@@ -22,14 +24,17 @@ type Props = { file: UnlockedFile };
 
 export const RestorePreview = ({ file }: Props) => {
   const { transfer } = useServices();
-  const leaveWithToast = useLeaveWithToast();
+  const navigation = useNavigation<StackProps<"RestoreFile">["navigation"]>();
   const { progress, trackTask, cancelTask } = useTaskProgress();
   const { isRunning, runExclusively } = useExclusiveAction();
   const { savedAt, counts, photos } = file.manifest;
 
   const restoreFile = async () => {
     await trackTask((onProgress) => transfer.restoreFile(file, onProgress));
-    leaveWithToast("Restored. Newer changes on this phone were kept.");
+    showToast("Restored. Newer changes on this phone were kept.");
+    if (navigation.isFocused()) {
+      navigation.popTo("Tabs", { screen: "Home" });
+    }
   };
 
   return (

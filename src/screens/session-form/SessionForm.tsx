@@ -2,6 +2,7 @@ import { Watch } from "react-hook-form";
 
 import {
   FormScreen,
+  InlineMessage,
   NotesField,
   PhotosField,
   requestDate,
@@ -12,7 +13,7 @@ import {
 import { getLatestSessionStart } from "../../domain/date-rules";
 import { formatNewlyDue } from "../../domain/reminder-text";
 import { sumRounds } from "../../domain/session";
-import { type LineDraft, parseDraftRounds } from "../../domain/session-lines";
+import { isRepeatable, type LineDraft, parseDraftRounds } from "../../domain/session-lines";
 import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
@@ -51,6 +52,7 @@ export const SessionForm = ({ title, sessionId, params, data }: Props) => {
   const { sessions, adapters } = useServices();
   const form = useSchemaForm(sessionFormSchema, () => getInitialValues(params, data, adapters));
   const savedSession = params.sessionId ? data.session : null;
+  const omitsLines = !savedSession && data.session?.lines.some((line) => !isRepeatable(data, line));
 
   const requestStart = async (startedAt: Timestamp) => {
     const date = await requestDate(adapters.datePicker, "Date and time", {
@@ -80,6 +82,9 @@ export const SessionForm = ({ title, sessionId, params, data }: Props) => {
         leaveWithToast(`${result} ${formatNewlyDue(newlyDue)}`.trim());
       }}
     >
+      {omitsLines && (
+        <InlineMessage tone="warning" text="Firearms that you no longer own are left out." />
+      )}
       <SelectField
         form={form}
         name="startedAt"

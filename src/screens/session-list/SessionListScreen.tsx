@@ -1,3 +1,5 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef } from "react";
 import { SectionList } from "react-native";
 
 import {
@@ -25,6 +27,8 @@ export const SessionListScreen = ({ navigation }: TabProps<"Sessions">) => {
   const openCreateForm = useOpenCreateForm();
   const { limit, loadNextPage } = usePageLimit(LIST_PAGE_SIZE);
   const { status, data: list } = useLiveQuery(useServices().sessions.loadSessionList, limit);
+  const scrollRef = useRef(null);
+  useScrollToTop(scrollRef);
 
   return (
     <TabScreen
@@ -49,6 +53,7 @@ export const SessionListScreen = ({ navigation }: TabProps<"Sessions">) => {
       {list ? (
         <SectionList
           {...PAGE_SCROLL_PROPS}
+          ref={scrollRef}
           testID="session-list"
           sections={list.months.map((month) => ({
             ...month,

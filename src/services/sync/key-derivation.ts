@@ -24,7 +24,7 @@ export const deriveKey = (
     ...ARGON2_PARAMETERS,
     password: encodeUtf8(passphrase.normalize("NFKC")),
     salt,
-    onProgress: (ratio) => onProgress?.({ label: "Deriving the key", ratio }),
+    onProgress: (ratio) => onProgress?.({ label: "Preparing your key", ratio }),
   });
 
 export const deriveVaultId = (code: string): string =>
