@@ -8,9 +8,10 @@ const FONT_LICENSE_FILES = {
   "IBM Plex Mono": "assets/fonts/IBMPlexMono-OFL.txt",
 };
 
-/** Joins hard-wrapped lines, so that the text wraps to the width of a phone. */
+/** Drops rules and joins hard-wrapped lines, so that the text wraps to the width of a phone. */
 const readParagraphs = (filePath: string): string =>
   readFileSync(filePath, "utf8")
+    .replace(/^[-=]{10,}\s*$/gm, "")
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, " ").trim())

@@ -8,8 +8,8 @@ const VARIANTS = {
   hero: { className: "font-display text-hero", maxScale: 1.3 },
   title: { className: "font-display text-title", maxScale: 1.3 },
   heading: { className: "font-display text-heading", maxScale: 1.4 },
-  name: { className: "font-display text-name", maxScale: 1.7 },
-  section: { className: "font-display text-section", maxScale: 1.7 },
+  name: { className: "font-display text-name", maxScale: 1.5 },
+  section: { className: "font-display text-section", maxScale: 1.5 },
   badge: { className: "font-display text-badge", maxScale: 1.7 },
   // For text that is copied by hand: in the display font, M and H look alike.
   code: { className: "font-body text-name", maxScale: 1.2 },

@@ -19,6 +19,9 @@ const VARIANTS = {
   plain: { className: "active:bg-divider", color: "primary", text: "section" },
 } as const;
 
+// Two buttons still share the action bar at this scale, which leaves the screen to its content.
+const MAX_FONT_SCALE = 1.3;
+
 export type ButtonProps = {
   label: string;
   onPress: () => void;
@@ -50,13 +53,18 @@ export const Button = ({
       className={`min-h-12 min-w-12 flex-row items-center justify-center gap-2 px-3 py-1.5 ${variantClassName} ${isDisabled ? "opacity-50" : ""} ${className}`}
     >
       {icon === "plus" ? (
-        <AppText variant={text} color={color}>
+        <AppText variant={text} color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           +
         </AppText>
       ) : (
         icon && <Icon name={icon} color={color} size={18} />
       )}
-      <AppText variant={text} color={color} className="shrink text-center uppercase">
+      <AppText
+        variant={text}
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="shrink text-center uppercase"
+      >
         {label}
       </AppText>
     </Pressable>

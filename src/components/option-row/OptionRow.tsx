@@ -20,7 +20,7 @@ export const OptionRow = ({ label, detail, isSelected = false, onPress }: Props)
         {label}
       </AppText>
       {detail ? (
-        <AppText variant="meta" color={isSelected ? "background" : "muted"} numberOfLines={2}>
+        <AppText variant="meta" color={isSelected ? "background" : "muted"}>
           {detail}
         </AppText>
       ) : null}

@@ -3,7 +3,6 @@ import { Pressable, View } from "react-native";
 
 import type { PhotoFields } from "../../types/records";
 import { AppText } from "../app-text/AppText";
-import { IconButton } from "../button/IconButton";
 import { Icon } from "../icon/Icon";
 import { SectionHeader } from "../section-header/SectionHeader";
 
@@ -36,13 +35,16 @@ export const PhotoGrid = ({ photos, onRemove }: Props) => {
             <StoredImage photo={photo} contentFit="cover" fallback={MISSING_PHOTO} />
           </Pressable>
           {onRemove && (
-            <IconButton
-              icon="close"
-              color="foreground"
-              label={`Remove photo ${index + 1}`}
+            <Pressable
+              role="button"
+              aria-label={`Remove photo ${index + 1}`}
               onPress={() => onRemove(photo)}
-              className="absolute right-1 top-1 border border-outline bg-background/80"
-            />
+              className="absolute right-0 top-0 h-12 w-12 items-end p-1 active:opacity-60"
+            >
+              <View className="border border-outline bg-background p-1">
+                <Icon name="close" color="foreground" size={18} />
+              </View>
+            </Pressable>
           )}
         </View>
       ))}

@@ -22,12 +22,12 @@ export const Stat = ({
   size = "title",
   color = "primary",
   hasLongLabel = false,
-  className,
+  className = "",
 }: Props) => {
   const { width, fontScale } = useWindowDimensions();
 
   return (
-    <View accessible aria-label={`${label}: ${value}`} className={className}>
+    <View accessible aria-label={`${label}: ${value}`} className={`max-w-full ${className}`}>
       <AppText variant={size} color={color} hasGlow={color === "primary" && size !== "heading"}>
         {value}
       </AppText>

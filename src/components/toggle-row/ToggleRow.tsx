@@ -14,11 +14,12 @@ const CheckboxIndicator = ({ isOn }: IndicatorProps) => (
   </View>
 );
 
+// A diamond, because an empty square would look like a checkbox.
 const RadioIndicator = ({ isOn }: IndicatorProps) => (
   <View
-    className={`h-6 w-6 items-center justify-center border-2 ${isOn ? "border-primary" : "border-outline"}`}
+    className={`m-[3px] h-[18px] w-[18px] rotate-45 items-center justify-center border-2 ${isOn ? "border-primary" : "border-outline"}`}
   >
-    {isOn && <View className="h-3 w-3 bg-primary" />}
+    {isOn && <View className="h-2 w-2 bg-primary" />}
   </View>
 );
 
@@ -70,7 +71,7 @@ export const ToggleRow = ({
       aria-checked={isOn}
       accessibilityHint={accessibilityHint}
       onPress={() => onChange(!isOn)}
-      className={`min-h-12 items-center gap-3 py-2 active:bg-divider ${role === "switch" ? "flex-row-reverse" : "flex-row"}`}
+      className={`min-h-12 gap-3 active:bg-divider ${role === "switch" ? "flex-row-reverse items-center py-2" : "flex-row items-start py-2.5"}`}
     >
       <Indicator isOn={isOn} />
       <View className="flex-1">

@@ -36,14 +36,16 @@ export const LotCard = memo(({ lot, isCompact }: Props) => {
             )}
           </AppText>
         </View>
-        <StockBadge lot={lot} />
-        <AppText
-          aria-label={formatRounds(lot.quantityOnHand)}
-          variant="heading"
-          color={getStockColor(lot)}
-        >
-          {formatCount(lot.quantityOnHand)}
-        </AppText>
+        <View className="max-w-[45%] flex-row flex-wrap items-center justify-end gap-x-2">
+          <StockBadge lot={lot} />
+          <AppText
+            aria-label={formatRounds(lot.quantityOnHand)}
+            variant="heading"
+            color={getStockColor(lot)}
+          >
+            {formatCount(lot.quantityOnHand)}
+          </AppText>
+        </View>
       </View>
       {!isCompact && <StockMeter lot={lot} height={5} />}
     </Card>

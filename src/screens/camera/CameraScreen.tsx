@@ -3,7 +3,7 @@ import { Image } from "expo-image";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Button, CenteredMessage, StackScreen } from "../../components";
+import { Button, CenteredMessage, IconButton, StackScreen } from "../../components";
 import { useCameraStore } from "../../hooks/camera-store";
 import { useScanlineSuppression } from "../../hooks/scanline-store";
 import { useExclusiveAction } from "../../hooks/use-exclusive-action";
@@ -67,12 +67,13 @@ export const CameraScreen = ({ navigation }: StackProps<"Camera">) => {
     </>
   ) : (
     <>
-      <Button
-        variant="outlined"
+      <IconButton
         icon="torch"
-        label={isTorchOn ? "Torch on" : "Torch off"}
+        label={isTorchOn ? "Turn torch off" : "Turn torch on"}
+        color={isTorchOn ? "background" : "primary"}
+        size={22}
         onPress={() => setIsTorchOn(!isTorchOn)}
-        className="grow"
+        className={isTorchOn ? "bg-warning" : "border-2 border-outline"}
       />
       <Button
         icon="camera"

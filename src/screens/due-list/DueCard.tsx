@@ -24,7 +24,7 @@ export const DueCard = ({ status }: Props) => {
       <Pressable
         role="button"
         onPress={() => navigation.navigate("FirearmDetail", { firearmId })}
-        className="flex-1 gap-1.5 p-3 active:bg-divider"
+        className="flex-1 gap-1.5 py-3 pl-3 pr-2 active:bg-divider"
       >
         <View>
           <AppText variant="name" numberOfLines={2}>
@@ -36,7 +36,7 @@ export const DueCard = ({ status }: Props) => {
         </View>
         <ReminderMeter status={status} isCompact />
       </Pressable>
-      <View className="items-end justify-between gap-2 py-3 pr-3.5">
+      <View className="items-end justify-between gap-2 py-3 pr-3">
         <ReminderBadge state={status.state} />
         <Button
           variant="outlined"

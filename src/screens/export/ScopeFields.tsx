@@ -1,6 +1,5 @@
 import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
 
 import { DateField, FirearmField, InlineMessage, RadioField } from "../../components";
 import type { Firearm } from "../../types/records";
@@ -21,22 +20,16 @@ const DateRangeFields = ({ form, isEmpty }: Omit<Props, "firearms">) => {
   }, [form, startDate, endDate]);
 
   return (
-    <View className="gap-2">
-      <View className="flex-row flex-wrap gap-x-2 gap-y-4">
-        <View className="min-w-[172px] flex-1">
-          <DateField form={form} name="scope.startDate" label="First day" />
-        </View>
-        <View className="min-w-[172px] flex-1">
-          <DateField form={form} name="scope.endDate" label="Last day" />
-        </View>
-      </View>
+    <>
+      <DateField form={form} name="scope.startDate" label="First day" />
+      <DateField form={form} name="scope.endDate" label="Last day" />
       {isEmpty && (
         <InlineMessage
           tone="warning"
           text="Nothing was recorded on these dates. Try a wider range."
         />
       )}
-    </View>
+    </>
   );
 };
 

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { HistoryRow } from "../../components";
 import { MAINTENANCE_KIND_LABELS } from "../../domain/maintenance";
 import type { MaintenanceEventWithRounds } from "../../types/views";
-import { formatCount, pluralize } from "../../utils/format-number";
+import { formatCount } from "../../utils/format-number";
 import { joinDetails } from "../../utils/format-text";
 import { formatMoney } from "../../utils/money";
 
@@ -21,8 +21,8 @@ export const EventRow = ({ event, currency }: Props) => {
         event.cost !== null && formatMoney(event.cost, currency),
         event.notes,
       )}
-      value={`at ${formatCount(event.roundsAtEvent)}`}
-      valueLabel={pluralize(event.roundsAtEvent, "round")}
+      value={formatCount(event.roundsAtEvent)}
+      valueLabel="Round count"
       valueColor="foreground"
       onPress={() =>
         navigation.navigate("MaintenanceForm", { firearmId: event.firearmId, eventId: event.id })

@@ -34,13 +34,15 @@ export const LineCard = ({ line }: Props) => {
           <AppText variant="name" color={hasFirearm ? "foreground" : "muted"} numberOfLines={2}>
             {getLineFirearmLabel(line)}
           </AppText>
-          <AppText variant="meta" color="muted">
-            {line.caliber}
-          </AppText>
+          <View className="flex-row items-center gap-2">
+            <AppText variant="meta" color="muted" numberOfLines={2} className="flex-1">
+              {line.caliber}
+            </AppText>
+            <AppText variant="heading" color="primary">
+              {formatCount(line.rounds)}
+            </AppText>
+          </View>
         </View>
-        <AppText variant="heading" color="primary">
-          {formatCount(line.rounds)}
-        </AppText>
       </Pressable>
       <Pressable
         role="button"

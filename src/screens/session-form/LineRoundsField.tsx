@@ -1,5 +1,6 @@
+import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Chip, FieldFrame, TextBox, useFieldReveal } from "../../components";
 import { formatShortage } from "../../domain/inventory";
@@ -11,8 +12,8 @@ import type { LineProps } from "./line-props";
 import { LineStockStatus } from "./LineStockStatus";
 
 const ROUND_INCREMENTS = [10, 25, 50];
-// On a narrower screen the unit gives way, so that the chips stay beside the input.
-const MIN_WIDTH_WITH_UNIT = 385;
+// A narrower input has no room for the unit.
+const MIN_WIDTH_WITH_UNIT = 156;
 // Beside the unit, a longer value would be clipped and read as a smaller number.
 const MAX_LENGTH_WITH_UNIT = 4;
 
@@ -23,8 +24,8 @@ export const LineRoundsField = (props: LineProps) => {
     fieldState,
   } = useController({ control: form.control, name: `lines.${lineIndex}.rounds` });
   const [frameRef, revealField] = useFieldReveal();
-  const hasUnit =
-    useWindowDimensions().width >= MIN_WIDTH_WITH_UNIT && value.length <= MAX_LENGTH_WITH_UNIT;
+  const [inputWidth, setInputWidth] = useState(MIN_WIDTH_WITH_UNIT);
+  const hasUnit = inputWidth >= MIN_WIDTH_WITH_UNIT && value.length <= MAX_LENGTH_WITH_UNIT;
   // Only the lines that draw on this line's lot render it again.
   const lotLines = useWatch({
     control: form.control,
@@ -49,7 +50,10 @@ export const LineRoundsField = (props: LineProps) => {
       footer={lot && preview && <LineStockStatus {...props} lot={lot} preview={preview} />}
     >
       <View className="flex-row flex-wrap gap-2">
-        <View className={`shrink grow-[100] basis-0 ${hasUnit ? "min-w-36" : "min-w-28"}`}>
+        <View
+          className="min-w-32 shrink grow-[100] basis-0"
+          onLayout={({ nativeEvent }) => setInputWidth(nativeEvent.layout.width)}
+        >
           <TextBox
             ref={ref}
             aria-label="Rounds"
