@@ -53,16 +53,29 @@ export const writeDemoLog = async (services: Services, clock: FakeClock): Promis
     },
     {
       location: "Oak Ridge Gun Club",
-      daysAgo: [318, 248, 212, 194, 170, 91, 70, 48, 20],
+      daysAgo: [318, 248, 212, 194, 170, 91, 70, 48],
       lines: [{ firearmId: rifle.id, lotId: lots.rifle.id, rounds: 150 }],
     },
     {
       location: "Oak Ridge Gun Club",
-      notes: "Club match. Rifle zero held at 100 yards. Reloads on the move need work.",
-      daysAgo: [96, 34, LATEST_SESSION_DAYS_AGO],
+      daysAgo: [96, 34],
       lines: [
         { firearmId: pistol.id, lotId: lots.pistol.id, rounds: 200 },
         { firearmId: rifle.id, lotId: lots.matchRifle.id, rounds: 150 },
+      ],
+    },
+    {
+      location: "Oak Ridge Gun Club",
+      daysAgo: [20],
+      lines: [{ firearmId: rifle.id, lotId: lots.matchRifle.id, rounds: 150 }],
+    },
+    {
+      location: "Oak Ridge Gun Club",
+      notes: "Club match. Rifle zero held at 100 yards. Reloads on the move need work.",
+      daysAgo: [LATEST_SESSION_DAYS_AGO],
+      lines: [
+        { firearmId: pistol.id, lotId: lots.pistol.id, rounds: 200 },
+        { firearmId: rifle.id, lotId: lots.rifle.id, rounds: 150 },
       ],
     },
   ];

@@ -16,6 +16,10 @@ test("backup and sync", async ({ app, capture, serverUrl }) => {
   await app.press("Delete the backup");
   await capture("backup-delete-dialog");
   await app.press("Cancel");
+  await app.press("Leave vault");
+  await capture("backup-leave-dialog");
+  await app.press("Cancel");
+  await app.scrollTo("Up to date");
 
   const faultsByName = {
     waiting: "unreachable",
@@ -37,6 +41,16 @@ test("backup and sync", async ({ app, capture, serverUrl }) => {
   await app.fill("Passphrase", PASSPHRASE);
   await app.press("Join vault");
   await app.expectText("Up to date");
+
+  await app.page.evaluate(() => {
+    const { crypto } = globalThis.standIns;
+    const { createCipher } = crypto;
+    const decrypt = () => Promise.reject(new Error("The authentication tag does not match"));
+    crypto.createCipher = async (key) => ({ ...(await createCipher(key)), decrypt });
+  });
+  await app.press("Sync now");
+  await app.expectText("Sync finished.");
+  await capture("backup-records-skipped");
 
   await app.page.evaluate(() => {
     const decrypt = async () => new TextEncoder().encode('{"schemaVersion":2}');
@@ -98,4 +112,30 @@ test("transfer file", async ({ app, capture, page }, testInfo) => {
   await app.expectText(/^Restored/);
   await app.reload();
   await app.expectText(/2 photos/);
+});
+
+test("key derivation", async ({ app, capture, page }) => {
+  await app.launch({ log: "demo" });
+  await page.evaluate(() => {
+    globalThis.standIns.crypto.deriveArgon2id = ({ onProgress }) =>
+      new Promise(() => onProgress(0.4));
+  });
+  await openBackup(app);
+  await app.press("Create vault");
+  await fillNewPassphrase(app);
+  await app.press("Create vault");
+  await capture("create-vault-progress");
+});
+
+test("a lot that a merge has overdrawn", async ({ app, capture, page }) => {
+  await app.launch({ log: "demo" });
+  await page.evaluate(async () => {
+    const connection = await globalThis.standIns.database.openConnection();
+    await connection.execute(`UPDATE ammoAdjustments SET delta = delta - 110
+      WHERE reason = 'received' AND lotId = (SELECT id FROM ammoLots WHERE brand = 'Hornady')`);
+  });
+  await app.reload();
+  await app.press(/^Hornady/);
+  await app.expectText("60 rounds short");
+  await capture("ammo-detail-shortfall");
 });

@@ -21,6 +21,9 @@ test("firearms", async ({ app, capture }) => {
   await capture("firearm-form-optional");
   await app.press(/^Acquired/);
   await capture("date-sheet");
+  await app.press("Close");
+  await app.scrollTo("Current value");
+  await capture("firearm-form-insurance");
 });
 
 test("ammunition", async ({ app, capture }) => {
@@ -46,6 +49,45 @@ test("ammunition", async ({ app, capture }) => {
   await app.press("Back");
   await app.press("Add ammunition");
   await capture("ammo-form");
+  await app.fill("Quantity", "12.5");
+  await app.press("Save ammunition");
+  await capture("ammo-form-errors");
+});
+
+test("deleted records", async ({ app, capture }) => {
+  await app.openTab("Sessions");
+  await app.press(/^Pine Hill/);
+  await app.press(/^Winchester/);
+  await capture("ammo-detail-shotshell");
+  await app.scrollTo("Delete lot");
+  await capture("ammo-detail-end");
+  await app.press("Delete lot");
+  await capture("ammo-delete-dialog");
+  await app.press("Delete");
+  await app.press(/^Mossberg/);
+  await app.press("Delete firearm");
+  await app.press("Delete");
+  await app.expectText("Deleted firearm");
+  await capture("session-detail-deleted-lines");
+});
+
+test("a session that was deleted from a later screen", async ({ app, capture }) => {
+  await app.press(/^Oak Ridge/);
+  await app.press(/^Glock 19/);
+  await app.press(/^Oak Ridge/);
+  await app.press("Delete session");
+  await app.press("Delete");
+  await app.expectText("Session deleted.");
+  await app.press("Back");
+  await app.expectText("This record was deleted");
+  await capture("record-deleted");
+});
+
+test("a session dated before its lot was received", async ({ app, capture }) => {
+  await app.press("Repeat last");
+  await app.pickDate(/^Date and time/, "2020-05-01 10:00");
+  await app.scrollTo(/^You received this lot/);
+  await capture("session-form-date-warning");
 });
 
 test("sessions", async ({ app, capture }) => {
@@ -58,6 +100,8 @@ test("sessions", async ({ app, capture }) => {
   await app.press("Cancel");
   await app.press("Repeat this session");
   await capture("session-form");
+  await app.press(/^Ammunition: PMC/);
+  await app.press(/^Hornady/);
   await app.press("Save session");
   await capture("session-form-blocked");
   await app.press("Use no tracked lot");

@@ -3,6 +3,9 @@ import { test } from "../support/app-driver";
 test("empty states", async ({ app, capture }) => {
   await app.launch();
   await capture("home-empty");
+  await app.press("I already have a log");
+  await capture("existing-log-sheet");
+  await app.press("Close");
   for (const tab of ["Firearms", "Ammo", "Sessions"]) {
     await app.openTab(tab);
     await capture(`${tab.toLowerCase()}-empty`);
@@ -17,6 +20,9 @@ test("first firearm", async ({ app, capture }) => {
   await capture("firearm-form-empty");
   await app.press("Save firearm");
   await capture("firearm-form-errors");
+  await app.fill("Make", "mossberg 500");
+  await app.press(/^Mossberg 500, /);
+  await capture("firearm-form-calibers");
   await app.fill("Make", "glock 19");
   await capture("firearm-form-suggestions");
   await app.press(/^Glock 19, /);
@@ -32,6 +38,12 @@ test("first firearm", async ({ app, capture }) => {
   await capture("firearm-detail-new");
   await app.press("Back");
   await capture("home-first-firearm");
+  await app.press("Add ammunition");
+  await app.fill("Brand", "Federal");
+  await app.fill("Quantity", "500");
+  await app.press("Save ammunition");
+  await app.expectText(/^Not used yet/);
+  await capture("ammo-detail-new");
 });
 
 test("failures", async ({ app, capture }) => {

@@ -30,6 +30,9 @@ test("firearms", async ({ app, capture }) => {
     createFile("waffen.csv", ["Hersteller;Model;Kaliber;S/N", "Walther;PDP;9mm;DEMO1"]),
   );
   await capture("import-missing-columns");
+  await app.openTab("Rows");
+  await capture("import-no-rows");
+  await app.openTab("Columns");
   await app.press("Hersteller: Not used");
   await capture("import-field-sheet");
   await app.press("Not used");

@@ -22,11 +22,19 @@ test("maintenance and reminders", async ({ app, capture }) => {
   await app.openTab("Maintenance");
   await app.scrollTo("Inspection");
   await capture("firearm-detail-maintenance");
+  await app.press(/^Inspection/);
+  await app.scrollTo("Delete entry");
+  await capture("maintenance-form-edit");
+  await app.press("Back");
   await app.press("Back");
 
   await app.press(/^Ruger GP100/);
   await capture("firearm-detail-suggestions");
+  await app.press("Review suggestions");
+  await capture("suggestions-sheet");
+  await app.press("Close");
   await app.press("Add reminder");
+  await capture("reminder-form-empty");
   await app.press("Storage check", "radio");
   await capture("reminder-form");
 });

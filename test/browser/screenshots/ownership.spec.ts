@@ -14,3 +14,15 @@ test("a sold firearm", async ({ app, capture }) => {
   await app.scrollTo("No longer owned");
   await capture("firearms-sold");
 });
+
+test("repeating a session with a sold firearm", async ({ app, capture }) => {
+  await app.launch({ log: "demo" });
+  await app.press(/^Oak Ridge/);
+  await app.press(/^Match rifle/);
+  await app.press("Sold, lost or stolen");
+  await app.press("Save status");
+  await app.expectText("Bring back");
+  await app.press("Back");
+  await app.press("Repeat this session");
+  await capture("session-form-sold-firearm");
+});

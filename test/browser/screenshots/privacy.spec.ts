@@ -18,6 +18,8 @@ test("photos", async ({ app, capture, page }) => {
   await app.press("Add photo");
   await app.getControl("button", "Take photo").click({ trial: true });
   await capture("camera");
+  await app.press("Turn torch on");
+  await capture("camera-torch");
   await app.press("Take photo");
   await capture("camera-review");
   await app.press("Use photo");
@@ -38,6 +40,11 @@ test("settings and lock", async ({ app, capture, page }) => {
   await app.launch();
   await app.press("Settings");
   await capture("settings");
+  await app.press(/^Currency/);
+  await capture("currency-sheet");
+  await app.fill("Search", "doubloon");
+  await capture("sheet-no-results");
+  await app.press("Close");
   await app.press(/^Privacy/);
   await capture("privacy");
   await app.press("Back");

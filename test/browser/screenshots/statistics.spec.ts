@@ -44,9 +44,7 @@ test("no session, then one", async ({ app, capture }) => {
 
 test("the demo log", async ({ app, capture }) => {
   await app.launch({ log: "demo" });
-  await app.openTab("Sessions");
-  await capture("statistics-entry");
-  await app.press("Statistics");
+  await openStatistics(app);
   await captureSections(app, capture, "statistics-demo");
   await app.press("Last 3 months", "radio");
   await app.press(/^Firearm:/);

@@ -15,3 +15,10 @@ test("upgrade", async ({ app, capture }) => {
   await app.press("Settings");
   await capture("settings-pro");
 });
+
+test("upgrade without a store", async ({ app, capture }) => {
+  await app.launch({ store: "unavailable" });
+  await app.press("Settings");
+  await app.press("Upgrade");
+  await capture("upgrade-no-price");
+});

@@ -13,6 +13,11 @@ export const createAppDriver = (page) => {
       .getByText(text, { exact: typeof text === "string" })
       .filter({ visible: true })
       .first();
+  const press = (name, role = "button") => getControl(role, name).click();
+
+  const fill = (label, text) =>
+    page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+
   const waitForLaunch = () =>
     Promise.race([
       page.getByRole("heading").first().waitFor({ timeout: LAUNCH_TIMEOUT_MS }),
@@ -30,10 +35,14 @@ export const createAppDriver = (page) => {
       await page.reload();
       await waitForLaunch();
     },
-    press: (name, role = "button") => getControl(role, name).click(),
+    press,
     openTab: (name) => getControl("tab", name).click(),
-    fill: (label, text) =>
-      page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text),
+    fill,
+    pickDate: async (fieldName, text) => {
+      await press(fieldName);
+      await fill("Picker value", text);
+      await press("Done");
+    },
     expectText: (text) => expect(getText(text)).toBeVisible(),
     expectLabel: (label) =>
       expect(page.getByLabel(label, { exact: true }).filter({ visible: true })).toBeVisible(),

@@ -11,5 +11,8 @@ export default async function warmUpBundler(config) {
   await Promise.race([
     page.goto(baseURL).then(() => page.getByRole("tab", { name: "Home" }).waitFor()),
     page.waitForEvent("pageerror").then((error) => Promise.reject(error)),
+    page
+      .waitForResponse((response) => response.status() >= 500)
+      .then((response) => Promise.reject(new Error(`Metro failed to build url=${response.url()}`))),
   ]).finally(() => browser.close());
 }
