@@ -12,13 +12,13 @@ const UNTRANSPILED_PACKAGES = [
   "pure-rand",
 ];
 
-const createProject = (platform, testFilePattern) => ({
+const createProject = (platform, testFilePattern, ignorePatterns = []) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: "react-native-reanimated/jest/resolver.js",
   roots: ["<rootDir>/src", "<rootDir>/dev", "<rootDir>/test"],
   testMatch: [testFilePattern],
-  testPathIgnorePatterns: ["<rootDir>/test/(contract|faults)/"],
+  testPathIgnorePatterns: ["<rootDir>/test/(contract|faults)/", ...ignorePatterns],
   testEnvironment: "<rootDir>/test/jest/environment.js",
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/test/jest/setup.js"],
@@ -41,7 +41,7 @@ const integrationProject = {
 // Only tests that render depend on the platform, so the others run once.
 module.exports = {
   projects: [
-    createProject("ios", "**/*.test.{ts,tsx}"),
+    createProject("ios", "**/*.test.{ts,tsx}", ["\\.android\\.test\\."]),
     createProject("android", "**/*.test.tsx"),
     integrationProject,
   ],

@@ -1,6 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
 
-import { press, renderApp } from "../support/app-driver";
+import { openSettingsRow, press } from "../support/app-driver";
 import { createProLog, parseCsvArchive } from "../support/exported-files";
 import { saveEvent, saveFirearm } from "../support/test-services";
 
@@ -10,9 +10,7 @@ it("acceptance check 9: a CSV export without the serial box ticked holds no seri
   await saveFirearm(services, { ...firearm, serial: "00123-456", notes: "Stamped 00123-456" });
   await logRounds(150);
   await saveEvent(services, { firearmId: firearm.id });
-  await renderApp(services.adapters);
-  await press("Settings");
-  await press(/^Export,/);
+  await openSettingsRow(services.adapters, /^Export,/);
 
   await press("CSV", "radio");
   await press("Export CSV");

@@ -4,9 +4,9 @@ import {
   expectLabel,
   expectNoText,
   expectText,
+  openSettingsRow,
   pickDate,
   press,
-  renderApp,
 } from "../../../test/support/app-driver";
 import { createProLog } from "../../../test/support/exported-files";
 import {
@@ -20,9 +20,7 @@ const SERIAL_BOX = "Include serial numbers";
 const PHOTO_BOX = "Include firearm photos";
 
 const openExport = async (services) => {
-  await renderApp(services.adapters);
-  await press("Settings");
-  await press(/^Export,/);
+  await openSettingsRow(services.adapters, /^Export,/);
 };
 
 /** Two firearms: a Glock 19 with one session, and a Glock 17 with a serial and a photo. */

@@ -1,18 +1,18 @@
+import { screen } from "@testing-library/react-native";
+
 import {
   expectLabel,
   expectNoText,
   expectText,
+  openFirearmDetail,
   openTab,
   press,
-  renderApp,
 } from "../../../test/support/app-driver";
 import { createStockedLog } from "../../../test/support/stocked-log";
-import { saveFirearm } from "../../../test/support/test-services";
+import { saveEvent, saveFirearm } from "../../../test/support/test-services";
 
 const openDetail = async (services) => {
-  await renderApp(services.adapters);
-  await openTab("Firearms");
-  await press(/^Glock 19/);
+  await openFirearmDetail(services.adapters);
 };
 
 it("masks the serial until it is revealed", async () => {
@@ -50,4 +50,33 @@ it("marks the firearm's session lines after it is deleted", async () => {
 
   await openTab("Sessions");
   await expectLabel("Range session, Oct 15, 2026, Deleted firearm, 150 rounds");
+});
+
+it("explains an empty history in a readable colour", async () => {
+  await openFirearmDetail((await createStockedLog()).services.adapters);
+
+  expect(await screen.findByText(/^No sessions yet/)).toHaveStyle({ color: "#7fb58d" });
+});
+
+it("adds only the suggestions that stay ticked", async () => {
+  await openFirearmDetail((await createStockedLog()).services.adapters);
+  await press("Review suggestions");
+  await press("Replace recoil spring", "checkbox");
+
+  await press("Add 3 reminders");
+
+  await expectText("Replace firing pin spring");
+  expectNoText("Replace recoil spring");
+});
+
+it("shows the round count at each maintenance event", async () => {
+  const { services, firearm, logRounds } = await createStockedLog();
+  await logRounds(120);
+  await saveEvent(services, { firearmId: firearm.id });
+  await logRounds(30);
+  await openFirearmDetail(services.adapters);
+
+  await openTab("Maintenance");
+
+  await expectLabel(/^Cleaning, .*120/);
 });

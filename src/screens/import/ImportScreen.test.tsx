@@ -2,9 +2,9 @@ import {
   expectLabel,
   expectNoText,
   expectText,
+  openSettingsRow,
   openTab,
   press,
-  renderApp,
 } from "../../../test/support/app-driver";
 import { createCsvFile, readImportFixture } from "../../../test/support/import-files";
 import { createTestAdapters } from "../../../test/support/test-services";
@@ -14,9 +14,7 @@ const LOT_LINES = ["Brand,Caliber,Rounds", "PMC,9mm,50"];
 const openFile = async (file) => {
   const adapters = createTestAdapters();
   adapters.documents.setFileToPick(file);
-  await renderApp(adapters);
-  await press("Settings");
-  await press(/^Import a spreadsheet/);
+  await openSettingsRow(adapters, /^Import a spreadsheet/);
   await press("Choose a CSV file");
   return adapters;
 };

@@ -2,6 +2,7 @@ import {
   createCsvFile,
   importFile,
   previewFile,
+  previewLines,
   readImportFixture,
 } from "../../../test/support/import-files";
 import { createTestServices, saveFirearm } from "../../../test/support/test-services";
@@ -131,4 +132,22 @@ it("counts saved records toward the free limit", async () => {
   await expect(importFile(services, file)).rejects.toMatchObject({ limit: "firearms" });
 
   expect((await services.limits.loadUsage()).firearms).toBe(2);
+});
+
+it("adds nothing when it is cancelled midway", async () => {
+  const services = await createTestServices();
+  await services.entitlement.buyPro();
+  const lines = Array.from({ length: 150 }, (_, index) => `Brand ${index},9mm,50`);
+  const preview = await previewLines(services, ["Brand,Caliber,Rounds", ...lines]);
+  const onProgress = ({ ratio }) => {
+    if (ratio > 0) {
+      throw new Error("cancelled");
+    }
+  };
+
+  await expect(services.csvImport.importRecords(preview, { onProgress })).rejects.toThrow(
+    "cancelled",
+  );
+
+  expect((await services.limits.loadUsage()).lots).toBe(0);
 });
