@@ -58,8 +58,13 @@ const applyToModel = (model, { type, recordIndex, lotIndex, lines, quantity }) =
     next.sessions[recordIndex] = lines ?? [];
   } else if (type === "recount") {
     next.corrections[lotIndex] += quantity - computeStock(model, lotIndex);
+    next.isReceiptRecounted[lotIndex] = model.receipts[lotIndex] > 0;
   } else {
     next.receipts[lotIndex] = quantity ?? 0;
+    if (model.isReceiptRecounted[lotIndex]) {
+      next.corrections[lotIndex] += computeStock(model, lotIndex) - computeStock(next, lotIndex);
+      next.isReceiptRecounted[lotIndex] = type === "saveReceipt";
+    }
   }
   return computeStock(next, 0) < 0 || computeStock(next, 1) < 0 ? model : next;
 };
@@ -107,7 +112,12 @@ it("keeps stock and round totals equal to a plain recomputation", async () => {
     fc.array(operation, { minLength: 10, maxLength: 30 }),
     async (operations) => {
       const { services, firearms, lots, applyOperation } = await createSystem();
-      let model = { sessions: [[], [], [], []], receipts: [0, 0], corrections: [0, 0] };
+      let model = {
+        sessions: [[], [], [], []],
+        receipts: [0, 0],
+        corrections: [0, 0],
+        isReceiptRecounted: [false, false],
+      };
 
       for (const nextOperation of operations) {
         await applyOperation(nextOperation);

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from "../../types/adapters";
 import type { AmmoAdjustment, AmmoAdjustmentFields, Money, Timestamp } from "../../types/records";
 import type { AdjustmentLogEntry } from "../../types/views";
-import { markRecordDeleted, type RecordWrite, upsertRecord } from "../record-writes";
+import { markRecordDeleted, type RecordWrite, updateRecord, upsertRecord } from "../record-writes";
 import { selectColumn, selectNumber, selectRow } from "../statements";
 
 type RequiredFields = Pick<AmmoAdjustmentFields, "lotId" | "delta" | "reason" | "at">;
@@ -21,6 +21,14 @@ export const listReceiptCosts = (sql: SqlExecutor, lotId: string): Promise<(Mone
     sql,
     `SELECT totalCost FROM ammoAdjustments
      WHERE lotId = $lotId AND deletedAt IS NULL AND reason = 'received'`,
+    { $lotId: lotId },
+  );
+
+/** Oldest first. */
+export const listRecounts = (sql: SqlExecutor, lotId: string): Promise<AmmoAdjustment[]> =>
+  sql.selectRows(
+    `SELECT * FROM ammoAdjustments
+     WHERE lotId = $lotId AND deletedAt IS NULL AND reason = 'manual' ORDER BY at`,
     { $lotId: lotId },
   );
 
@@ -54,6 +62,12 @@ export const upsertAdjustment = (
   write: RecordWrite,
   fields: RequiredFields & Partial<AmmoAdjustmentFields>,
 ): Promise<void> => upsertRecord(sql, "ammoAdjustments", write, fields);
+
+export const updateAdjustmentDelta = (
+  sql: SqlExecutor,
+  write: RecordWrite,
+  delta: number,
+): Promise<void> => updateRecord(sql, "ammoAdjustments", write, { delta });
 
 /** Keeps a session's original deductions at the session's date in the adjustment log. */
 export const updateDeductionTimes = (

@@ -11,10 +11,11 @@ import { parseWholeNumber } from "../../utils/parse-number";
 import { receiptFormSchema } from "../../validation/ammo-forms";
 
 import type { AdjustmentFormProps } from "./adjustment-form-props";
+import { describeDeletion } from "./describe-deletion";
 import { LotPreview } from "./LotPreview";
 
 export const ReceiptForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFormProps) => {
-  const { lot, adjustment: receipt } = data;
+  const receipt = data.adjustment;
   const { stock } = useServices();
   const now = useNow();
   const form = useSchemaForm(receiptFormSchema, () => ({
@@ -22,11 +23,6 @@ export const ReceiptForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFo
     receivedOn: receipt?.receivedOn ?? toDateString(now),
     totalCost: formatPlainAmount(receipt?.totalCost),
   }));
-
-  const getDelta = (text: string) => {
-    const quantity = parseWholeNumber(text);
-    return quantity === null ? 0 : quantity - (receipt?.delta ?? 0);
-  };
 
   return (
     <FormScreen
@@ -41,7 +37,7 @@ export const ReceiptForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFo
         receipt && {
           label: "Delete receipt",
           question: "Delete this receipt?",
-          consequence: `The lot goes down by ${formatRounds(receipt.delta)}. Sessions don't change.`,
+          consequence: describeDeletion(data),
           onDelete: () => stock.deleteAdjustment(adjustmentKey),
           onDeleted: () => onDone("Receipt deleted."),
         }
@@ -49,8 +45,10 @@ export const ReceiptForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFo
     >
       <Watch
         control={form.control}
-        name="quantity"
-        render={(text) => <LotPreview lot={lot} delta={getDelta(text)} />}
+        name={["quantity", "receivedOn"]}
+        render={([text, receivedOn]) => (
+          <LotPreview data={data} delta={parseWholeNumber(text)} receivedOn={receivedOn} />
+        )}
       />
       <QuantityField form={form} name="quantity" label="Quantity" autoFocus={!receipt} />
       <DateField form={form} name="receivedOn" label="Date received" />

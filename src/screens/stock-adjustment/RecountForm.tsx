@@ -1,14 +1,15 @@
 import { Watch } from "react-hook-form";
 
 import { CountField, FormScreen } from "../../components";
+import { getRecountDelta } from "../../domain/recounts";
 import { useSchemaForm } from "../../hooks/use-schema-form";
 import { useServices } from "../../hooks/use-services";
-import { getRecountChange } from "../../services/ammo/stock-service";
-import { formatRounds, formatSignedCount } from "../../utils/format-number";
+import { formatRounds } from "../../utils/format-number";
 import { parseWholeNumber } from "../../utils/parse-number";
 import { recountFormSchema } from "../../validation/ammo-forms";
 
 import type { AdjustmentFormProps } from "./adjustment-form-props";
+import { describeDeletion } from "./describe-deletion";
 import { LotPreview } from "./LotPreview";
 
 export const RecountForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFormProps) => {
@@ -20,7 +21,7 @@ export const RecountForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFo
 
   const getDelta = (text: string) => {
     const quantity = parseWholeNumber(text);
-    return quantity === null ? 0 : getRecountChange(data, quantity);
+    return quantity === null ? null : getRecountDelta(lot, recount, quantity);
   };
 
   return (
@@ -36,7 +37,7 @@ export const RecountForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFo
         recount && {
           label: "Delete recount",
           question: "Delete this recount?",
-          consequence: `Its correction of ${formatSignedCount(recount.delta)} is undone. Sessions don't change.`,
+          consequence: describeDeletion(data),
           onDelete: () => stock.deleteAdjustment(adjustmentKey),
           onDeleted: () => onDone("Recount deleted."),
         }
@@ -45,7 +46,7 @@ export const RecountForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFo
       <Watch
         control={form.control}
         name="quantity"
-        render={(text) => <LotPreview lot={lot} delta={getDelta(text)} />}
+        render={(text) => <LotPreview data={data} delta={getDelta(text)} />}
       />
       <CountField
         form={form}

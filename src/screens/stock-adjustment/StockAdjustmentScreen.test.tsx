@@ -4,9 +4,11 @@ import {
   fill,
   openAmmoDetail,
   openTab,
+  pickDate,
   press,
 } from "../../../test/support/app-driver";
 import { createStockedLog } from "../../../test/support/stocked-log";
+import { saveRecount } from "../../../test/support/test-services";
 
 const openFirstReceipt = async (services) => {
   await openAmmoDetail(services.adapters);
@@ -61,4 +63,25 @@ it("explains why a receipt whose rounds were fired cannot be deleted", async () 
   await press("Delete");
 
   await expectText("That would leave this lot 150 rounds short of what was taken from it");
+});
+
+it("says that a later recount includes a back-dated receipt", async () => {
+  const { services, lot } = await createStockedLog();
+  await saveRecount(services, lot.id, { quantity: 750 });
+  await openAmmoDetail(services.adapters);
+  await press("Receive more");
+
+  await pickDate(/^Date received/, "2026-10-01");
+
+  await expectText("Your recount on Oct 15, 2026 already includes these rounds.");
+});
+
+it("says that deleting a recounted receipt leaves the stock alone", async () => {
+  const { services, lot } = await createStockedLog();
+  await saveRecount(services, lot.id, { quantity: 480 });
+  await openFirstReceipt(services);
+
+  await press("Delete receipt");
+
+  await expectText(/so the rounds on hand stay as they are/);
 });

@@ -2,6 +2,7 @@ import { createStockedLog } from "../../../test/support/stocked-log";
 import {
   getAdjustmentLog,
   getQuantityOnHand,
+  saveAmmoLot,
   saveReceipt,
   saveRecount,
 } from "../../../test/support/test-services";
@@ -71,4 +72,64 @@ it("undoes a recount when it is deleted", async () => {
   await services.stock.deleteAdjustment({ lotId: lot.id, adjustmentId: recount.id });
 
   expect(await getQuantityOnHand(services, lot)).toBe(500);
+});
+
+describe("a lot of 700 that was recounted to 1,200", () => {
+  let services;
+  let lot;
+  let recount;
+
+  beforeEach(async () => {
+    ({ services, lot } = await createStockedLog({ quantity: 700, receivedOn: "2026-09-01" }));
+    recount = await saveRecount(services, lot.id, { quantity: 1_200 });
+    services.adapters.clock.setTime("2026-10-20T12:00");
+  });
+
+  it.each([
+    ["the day before", "2026-10-14", 1_200],
+    ["the same day", "2026-10-15", 1_700],
+    ["the day after", "2026-10-16", 1_700],
+  ])("takes a receipt of 500 dated %s", async (_name, receivedOn, expected) => {
+    await saveReceipt(services, lot.id, { quantity: 500, receivedOn });
+
+    expect(await getQuantityOnHand(services, lot)).toBe(expected);
+  });
+
+  it("logs only the difference that a forgotten receipt does not explain", async () => {
+    await saveReceipt(services, lot.id, { quantity: 450, receivedOn: "2026-09-20" });
+
+    expect(await getAdjustmentLog(services, lot)).toEqual([
+      ["manual", 50],
+      ["received", 450],
+      ["received", 700],
+    ]);
+  });
+
+  it("keeps its count when the first quantity is corrected", async () => {
+    await saveAmmoLot(services, { ...lot, quantity: 70 });
+
+    expect(await getQuantityOnHand(services, lot)).toBe(1_200);
+  });
+
+  it("keeps its count when the first receipt is dated after the recount", async () => {
+    await saveAmmoLot(services, { ...lot, receivedOn: "2026-10-18" });
+
+    expect(await getQuantityOnHand(services, lot)).toBe(1_200);
+  });
+
+  it("returns to its count when a later receipt is dated before the recount", async () => {
+    const receipt = await saveReceipt(services, lot.id, { quantity: 500 });
+
+    await saveReceipt(services, lot.id, { ...receipt, receivedOn: "2026-09-20" });
+
+    expect(await getQuantityOnHand(services, lot)).toBe(1_200);
+  });
+
+  it("keeps a second recount when the first is deleted", async () => {
+    await saveRecount(services, lot.id, { quantity: 1_150 });
+
+    await services.stock.deleteAdjustment({ lotId: lot.id, adjustmentId: recount.id });
+
+    expect(await getQuantityOnHand(services, lot)).toBe(1_150);
+  });
 });

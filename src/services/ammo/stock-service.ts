@@ -1,30 +1,27 @@
 import {
   findAdjustment,
+  listRecounts,
   markAdjustmentDeleted,
   upsertAdjustment,
 } from "../../database/tables/ammo-adjustments";
 import { findAmmoLot, updateLotReceivedOn } from "../../database/tables/ammo-lots";
 import { getCurrency } from "../../database/tables/preferences";
+import { getRecountDelta } from "../../domain/recounts";
 import type { AmmoAdjustment } from "../../types/records";
 import type { AmmoLotWithStock } from "../../types/views";
 import type { ReceiptInput, RecountInput } from "../../validation/ammo-forms";
 import type { ServiceContext } from "../service-context";
 
-import { assertCorrectionAllowed, requireAmmoLot, writeReceipt } from "./write-stock";
+import { prepareAdjustment, requireAmmoLot, writeReceipt } from "./write-stock";
 
 export type AdjustmentKey = { lotId: string; adjustmentId: string };
 
 export type AdjustmentFormContext = {
   lot: AmmoLotWithStock;
   adjustment: AmmoAdjustment | null;
+  recounts: AmmoAdjustment[];
   currency: string;
 };
-
-/** Returns the change in the lot's balance when `quantity` is saved as the recount. */
-export const getRecountChange = (
-  { lot, adjustment }: Omit<AdjustmentFormContext, "currency">,
-  quantity: number,
-): number => quantity - (adjustment?.countedQuantity ?? lot.balance);
 
 /** Receipts and recounts. Each write resolves with the lot as it is afterwards. */
 export const createStockService = ({ database, clock }: ServiceContext) => ({
@@ -32,7 +29,8 @@ export const createStockService = ({ database, clock }: ServiceContext) => ({
     database.read(async (sql) => {
       const lot = await findAmmoLot(sql, key.lotId);
       const adjustment = await findAdjustment(sql, key.adjustmentId);
-      return lot && { lot, adjustment, currency: await getCurrency(sql) };
+      const recounts = await listRecounts(sql, key.lotId);
+      return lot && { lot, adjustment, recounts, currency: await getCurrency(sql) };
     }),
 
   saveReceipt: (key: AdjustmentKey, input: ReceiptInput): Promise<AmmoLotWithStock> =>
@@ -50,24 +48,26 @@ export const createStockService = ({ database, clock }: ServiceContext) => ({
     database.write(async (sql) => {
       const write = { id: key.adjustmentId, now: clock.now() };
       const lot = await requireAmmoLot(sql, key.lotId);
-      const adjustment = await findAdjustment(sql, key.adjustmentId);
-      const change = getRecountChange({ lot, adjustment }, quantity);
-      assertCorrectionAllowed(lot, change);
+      const saved = await findAdjustment(sql, key.adjustmentId);
+      const delta = getRecountDelta(lot, saved, quantity);
+      await prepareAdjustment(sql, write.now, { lot, saved, delta });
       await upsertAdjustment(sql, write, {
         lotId: lot.id,
         reason: "manual",
-        delta: (adjustment?.delta ?? 0) + change,
+        delta,
         countedQuantity: quantity,
-        at: adjustment?.at ?? write.now,
+        at: saved?.at ?? write.now,
       });
       return requireAmmoLot(sql, lot.id);
     }),
 
   deleteAdjustment: (key: AdjustmentKey): Promise<AmmoLotWithStock> =>
     database.write(async (sql) => {
-      const adjustment = await findAdjustment(sql, key.adjustmentId);
-      assertCorrectionAllowed(await requireAmmoLot(sql, key.lotId), -(adjustment?.delta ?? 0));
-      await markAdjustmentDeleted(sql, { id: key.adjustmentId, now: clock.now() });
+      const now = clock.now();
+      const lot = await requireAmmoLot(sql, key.lotId);
+      const saved = await findAdjustment(sql, key.adjustmentId);
+      await prepareAdjustment(sql, now, { lot, saved, delta: 0 });
+      await markAdjustmentDeleted(sql, { id: key.adjustmentId, now });
       return requireAmmoLot(sql, key.lotId);
     }),
 });

@@ -1,16 +1,19 @@
 import type { RecordWrite } from "../../database/record-writes";
 import {
   findAdjustment,
+  listRecounts,
   markAdjustmentDeleted,
+  updateAdjustmentDelta,
   upsertAdjustment,
 } from "../../database/tables/ammo-adjustments";
 import { findAmmoLot, findFirstReceiptId, upsertAmmoLot } from "../../database/tables/ammo-lots";
 import { normalizeCaliber } from "../../domain/caliber";
 import { assertNotInFuture } from "../../domain/date-rules";
 import { exceedsStock } from "../../domain/inventory";
+import { type AdjustmentChange, planAdjustment } from "../../domain/recounts";
 import type { SqlExecutor } from "../../types/adapters";
 import type { CryptoAdapter } from "../../types/crypto";
-import type { DateString, Timestamp } from "../../types/records";
+import type { AmmoAdjustment, DateString, Timestamp } from "../../types/records";
 import type { AmmoLotWithStock } from "../../types/views";
 import { parseDateString, toDateString } from "../../utils/dates";
 import { UserFacingError } from "../../utils/errors";
@@ -27,13 +30,33 @@ export const requireAmmoLot = async (sql: SqlExecutor, id: string): Promise<Ammo
   return lot;
 };
 
-export const assertCorrectionAllowed = (lot: AmmoLotWithStock, delta: number): void => {
+const assertCorrectionAllowed = (lot: AmmoLotWithStock, delta: number): void => {
   if (exceedsStock(lot.balance, delta)) {
     const shortfall = formatRounds(-(lot.balance + delta));
     throw new UserFacingError(`lotId=${lot.id} has balance=${lot.balance}, delta=${delta}`, {
       field: "quantity",
       userMessage: `That would leave this lot ${shortfall} short of what was taken from it`,
     });
+  }
+};
+
+type PendingAdjustment = AdjustmentChange & { lot: AmmoLotWithStock; saved: AmmoAdjustment | null };
+
+/** Precedes every write of a receipt or recount: checks the stock, and updates a later recount. */
+export const prepareAdjustment = async (
+  sql: SqlExecutor,
+  now: Timestamp,
+  { lot, saved, ...change }: PendingAdjustment,
+): Promise<void> => {
+  const recounts = await listRecounts(sql, lot.id);
+  const { laterRecount, recountChange, balanceChange } = planAdjustment(recounts, saved, change);
+  assertCorrectionAllowed(lot, balanceChange);
+  if (laterRecount && recountChange !== 0) {
+    await updateAdjustmentDelta(
+      sql,
+      { id: laterRecount.id, now },
+      laterRecount.delta + recountChange,
+    );
   }
 };
 
@@ -53,7 +76,7 @@ export const writeReceipt = async (
     { field: "receivedOn", date: receivedOn, savedDate: saved?.receivedOn },
     write.now,
   );
-  assertCorrectionAllowed(lot, quantity - (saved?.delta ?? 0));
+  await prepareAdjustment(sql, write.now, { lot, saved, delta: quantity, receivedOn });
 
   if (quantity === 0) {
     await markAdjustmentDeleted(sql, write);

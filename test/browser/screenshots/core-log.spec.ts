@@ -46,6 +46,9 @@ test("ammunition", async ({ app, capture }) => {
   await app.press("Save recount");
   await app.openTab("Adjustments");
   await capture("ammo-detail-adjustments");
+  await app.press(/^Received, /);
+  await capture("receipt-form-recounted");
+  await app.press("Back");
   await app.press("Back");
   await app.press("Add ammunition");
   await capture("ammo-form");
