@@ -37,6 +37,16 @@ export const listCompatibleLots = (options: LineOptions, firearmId: string): Amm
 export const isCompatibleLot = (options: LineOptions, firearmId: string, lotId: string): boolean =>
   listCompatibleLots(options, firearmId).some((lot) => lot.id === lotId);
 
+/** Returns the time of the lot's latest recount, or null unless that is after `startedAt`. */
+export const findRecountAfter = (
+  { recountTimes }: Pick<LineOptions, "recountTimes">,
+  lotId: string,
+  startedAt: Timestamp,
+): Timestamp | null => {
+  const recountedAt = recountTimes.get(lotId);
+  return recountedAt !== undefined && recountedAt > startedAt ? recountedAt : null;
+};
+
 /** Picks the last used lot while it has stock, or the only candidate. Otherwise the owner chooses. */
 export const getDefaultLotId = (options: LineOptions, firearmId: string): string | null => {
   const lots = listCompatibleLots(options, firearmId).filter((lot) => lot.quantityOnHand > 0);

@@ -1,23 +1,14 @@
 import { Pressable, View } from "react-native";
 
-import {
-  AppText,
-  Button,
-  FieldFrame,
-  Icon,
-  IconButton,
-  requestFirearm,
-  useSelectController,
-} from "../../components";
+import { AppText, FieldFrame, Icon, IconButton, useSelectController } from "../../components";
 import { getFirearmName } from "../../domain/firearm";
 import { DELETED_FIREARM_LABEL } from "../../domain/session";
 import { getDefaultLotId, isCompatibleLot } from "../../domain/session-lines";
-import { useOpenCreateForm } from "../../hooks/use-open-create-form";
 import { setFieldValue } from "../../hooks/use-schema-form";
 import { UNSELECTED } from "../../validation/session-form";
 
-import { type LineProps, listSelectableFirearms } from "./line-props";
-import { usePendingRecord } from "./use-pending-record";
+import { type LineProps } from "./line-props";
+import { useFirearmPicker } from "./use-firearm-picker";
 
 const getFirearmLabel = ({ options }: LineProps, firearmId: string): string => {
   if (firearmId === UNSELECTED) {
@@ -30,7 +21,6 @@ const getFirearmLabel = ({ options }: LineProps, firearmId: string): string => {
 type Props = LineProps & { onRemove?: () => void };
 
 export const LineFirearmField = ({ onRemove, ...props }: Props) => {
-  const openCreateForm = useOpenCreateForm();
   const { form, options, lineIndex } = props;
   const {
     frameRef,
@@ -50,23 +40,7 @@ export const LineFirearmField = ({ onRemove, ...props }: Props) => {
       setFieldValue(form, `lines.${lineIndex}.lotId`, getDefaultLotId(options, nextFirearmId));
     }
   };
-  const reserveFirearmId = usePendingRecord(options.firearms, applyFirearm);
-
-  const selectFirearm = async () => {
-    const selectedId = await requestFirearm(
-      listSelectableFirearms(props),
-      firearmId,
-      <Button
-        variant="outlined"
-        icon="plus"
-        label="New firearm"
-        onPress={() => openCreateForm("FirearmForm", { newRecordId: reserveFirearmId() })}
-      />,
-    );
-    if (selectedId && selectedId !== firearmId) {
-      applyFirearm(selectedId);
-    }
-  };
+  const openFirearmPicker = useFirearmPicker(props, applyFirearm);
 
   return (
     <FieldFrame ref={frameRef} label="Firearm" isLabelHidden error={error}>
@@ -74,7 +48,7 @@ export const LineFirearmField = ({ onRemove, ...props }: Props) => {
         <Pressable
           role="button"
           aria-label={`Firearm: ${label}`}
-          onPress={selectFirearm}
+          onPress={() => openFirearmPicker(firearmId)}
           className="min-h-12 flex-1 flex-row items-center gap-2 px-3.5 py-1.5 active:bg-divider"
         >
           <AppText

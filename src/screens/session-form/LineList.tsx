@@ -1,7 +1,7 @@
 import { useFieldArray } from "react-hook-form";
 import { View } from "react-native";
 
-import { Button, Card, InlineMessage, requestFirearm, SectionHeader } from "../../components";
+import { Button, Card, InlineMessage, SectionHeader } from "../../components";
 import { createLineDraft } from "../../domain/session-lines";
 import { blockTouchesBriefly } from "../../hooks/touch-block-store";
 import { useServices } from "../../hooks/use-services";
@@ -12,17 +12,25 @@ import { type LinesProps, listSelectableFirearms } from "./line-props";
 import { LineFirearmField } from "./LineFirearmField";
 import { LineLotField } from "./LineLotField";
 import { LineRoundsField } from "./LineRoundsField";
+import { RemovedLotWarnings } from "./RemovedLotWarnings";
+import { useFirearmPicker } from "./use-firearm-picker";
 
 export const LineList = (props: LinesProps) => {
-  const { crypto } = useServices().adapters;
+  const { clock, crypto } = useServices().adapters;
   const { fields, append, remove } = useFieldArray({ control: props.form.control, name: "lines" });
 
-  const appendLine = async () => {
-    const firearms = listSelectableFirearms(props);
-    const firearmId = getOnlyItem(firearms)?.id ?? (await requestFirearm(firearms, null));
-    if (firearmId) {
-      const line = { ...createLineDraft(props.options, firearmId), id: crypto.createUuid() };
-      append(line, { focusName: `lines.${fields.length}.rounds` });
+  const appendLine = (firearmId: string) => {
+    const line = { ...createLineDraft(props.options, firearmId), id: crypto.createUuid() };
+    append(line, { focusName: `lines.${fields.length}.rounds` });
+  };
+  const openFirearmPicker = useFirearmPicker(props, appendLine);
+
+  const chooseNextFirearm = async () => {
+    const onlyFirearm = getOnlyItem(listSelectableFirearms(props, clock.now()));
+    if (onlyFirearm) {
+      appendLine(onlyFirearm.id);
+    } else {
+      await openFirearmPicker(null);
     }
   };
 
@@ -45,8 +53,14 @@ export const LineList = (props: LinesProps) => {
           <LineRoundsField {...props} lineIndex={lineIndex} />
         </Card>
       ))}
+      <RemovedLotWarnings {...props} />
       {fields.length < LIMITS.sessionLines ? (
-        <Button variant="outlined" icon="plus" label="Add firearm or lot" onPress={appendLine} />
+        <Button
+          variant="outlined"
+          icon="plus"
+          label="Add firearm or lot"
+          onPress={chooseNextFirearm}
+        />
       ) : (
         <InlineMessage
           tone="muted"

@@ -25,7 +25,8 @@ export const LineRoundsField = (props: LineProps) => {
   } = useController({ control: form.control, name: `lines.${lineIndex}.rounds` });
   const [frameRef, revealField] = useFieldReveal();
   const [inputWidth, setInputWidth] = useState(MIN_WIDTH_WITH_UNIT);
-  const hasUnit = inputWidth >= MIN_WIDTH_WITH_UNIT && value.length <= MAX_LENGTH_WITH_UNIT;
+  const isLongValue = value.length > MAX_LENGTH_WITH_UNIT;
+  const hasUnit = inputWidth >= MIN_WIDTH_WITH_UNIT && !isLongValue;
   // Only the lines that draw on this line's lot render it again.
   const lotLines = useWatch({
     control: form.control,
@@ -47,11 +48,12 @@ export const LineRoundsField = (props: LineProps) => {
       label="Rounds"
       isLabelHidden
       error={error}
+      hint={lotLines[0]?.lotId === null ? "These rounds won't come off your stock." : undefined}
       footer={lot && preview && <LineStockStatus {...props} lot={lot} preview={preview} />}
     >
       <View className="flex-row flex-wrap gap-2">
         <View
-          className="min-w-32 shrink grow-[100] basis-0"
+          className={`flex-1 ${isLongValue ? "min-w-36" : "min-w-32"}`}
           onLayout={({ nativeEvent }) => setInputWidth(nativeEvent.layout.width)}
         >
           <TextBox
@@ -69,14 +71,14 @@ export const LineRoundsField = (props: LineProps) => {
             onBlur={onBlur}
           />
         </View>
-        <View className="grow flex-row gap-2">
+        {/* A chip that grows would make Yoga size this wrapping row for two lines. */}
+        <View className="flex-row gap-2">
           {ROUND_INCREMENTS.map((increment) => (
             <Chip
               key={increment}
               label={`+${increment}`}
               accessibilityLabel={`Add ${increment} rounds`}
               onPress={() => onChange(String((parseWholeNumber(value) ?? 0) + increment))}
-              className="grow"
             />
           ))}
         </View>

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
 
 import { AppText, Button, ButtonRow, InlineMessage, StockChange } from "../../components";
-import type { StockPreview } from "../../domain/session-lines";
+import { findRecountAfter, type StockPreview } from "../../domain/session-lines";
 import { setFieldValue } from "../../hooks/use-schema-form";
 import type { Timestamp } from "../../types/records";
 import type { AmmoLotWithStock } from "../../types/views";
@@ -16,8 +17,8 @@ type Props = LineProps & { lot: AmmoLotWithStock; preview: StockPreview };
 
 /** Explains why the lot's current quantity may already account for this change. */
 const getDateWarning = ({ options, lot, preview }: Props, startedAt: Timestamp): string | null => {
-  const recountedAt = options.recountTimes.get(lot.id);
-  if (preview.delta !== 0 && recountedAt !== undefined && startedAt < recountedAt) {
+  const recountedAt = findRecountAfter(options, lot.id, startedAt);
+  if (preview.delta !== 0 && recountedAt !== null) {
     return `You recounted this lot on ${formatDate(recountedAt)}, after this session. The recount may already include these rounds.`;
   }
   if (preview.delta < 0 && toDateString(startedAt) < lot.receivedOn) {
@@ -32,6 +33,11 @@ export const LineStockStatus = (props: Props) => {
   const navigation = useNavigation();
   const startedAt = useWatch({ control: form.control, name: "startedAt" });
   const hasSavedRounds = preview.before !== lot.quantityOnHand;
+
+  const openReceiptForm = () => {
+    Keyboard.dismiss();
+    navigation.navigate("ReceiptForm", { lotId: lot.id });
+  };
 
   const untrackButton = (
     <Button
@@ -57,7 +63,7 @@ export const LineStockStatus = (props: Props) => {
             variant="outlined"
             icon="plus"
             label="Add stock"
-            onPress={() => navigation.navigate("ReceiptForm", { lotId: lot.id })}
+            onPress={openReceiptForm}
             className="grow"
           />
         </ButtonRow>

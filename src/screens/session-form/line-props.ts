@@ -1,7 +1,7 @@
 import { isOwned, isOwnedOn } from "../../domain/firearm";
 import type { LineOptions } from "../../domain/session-lines";
 import type { Form } from "../../hooks/use-schema-form";
-import type { Firearm } from "../../types/records";
+import type { Firearm, Timestamp } from "../../types/records";
 import type { SessionWithLines } from "../../types/views";
 import { toDateString } from "../../utils/dates";
 import type { SessionFormValues, SessionInput } from "../../validation/session-form";
@@ -15,8 +15,14 @@ export type LinesProps = {
 
 export type LineProps = LinesProps & { lineIndex: number };
 
-/** A saved session can also be corrected to a firearm that was sold since. */
-export const listSelectableFirearms = ({ options, savedSession }: LinesProps): Firearm[] =>
-  options.firearms.filter((firearm) =>
-    savedSession ? isOwnedOn(firearm, toDateString(savedSession.startedAt)) : isOwned(firearm),
+/** A session on an earlier day can also have a firearm that was sold since. */
+export const listSelectableFirearms = (
+  { form, options }: LinesProps,
+  now: Timestamp,
+): Firearm[] => {
+  const date = toDateString(form.getValues("startedAt"));
+  const isBackDated = date < toDateString(now);
+  return options.firearms.filter((firearm) =>
+    isBackDated ? isOwnedOn(firearm, date) : isOwned(firearm),
   );
+};

@@ -9,7 +9,7 @@ import type { CostTotal } from "../../domain/cost";
 import { getMonthRange, listRecentMonths } from "../../domain/date-rules";
 import { sortFirearms } from "../../domain/firearm";
 import { isDue, type ReminderStatus } from "../../domain/reminder-status";
-import type { LineOptions } from "../../domain/session-lines";
+import { findRecountAfter, type LineOptions } from "../../domain/session-lines";
 import { sumLineCosts } from "../../domain/statistics/spending";
 import type { PhotoFields } from "../../types/records";
 import type { MonthlyRounds, SessionWithLines } from "../../types/views";
@@ -73,7 +73,7 @@ export const createSessionService = (
         ...session,
         photos: await listOwnedPhotos(sql, id),
         precedesRecount: lots.some(
-          (lot) => session.startedAt < (recountTimes.get(lot.id) ?? -Infinity),
+          (lot) => findRecountAfter({ recountTimes }, lot.id, session.startedAt) !== null,
         ),
         cost: sumLineCosts(session.lines, costsPerRound),
         currency: await getCurrency(sql),
