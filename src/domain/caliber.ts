@@ -74,11 +74,11 @@ export const getCaliberKey = (input: string): string => normalizeCaliber(input).
 export const isSameCaliber = (first: string, second: string): boolean =>
   getCaliberKey(first) === getCaliberKey(second);
 
-/** Selects a drawing only: a rimfire rifle's ammunition has the shape of a pistol cartridge. */
-export const getCartridgeShape = (caliber: string): CartridgeShape => {
+/** Returns undefined for a caliber outside the catalogue. .22 LR counts as a pistol cartridge. */
+export const findCartridgeShape = (caliber: string): CartridgeShape | undefined => {
   const catalogName = normalizeCaliber(caliber);
   const entry = calibers.find(({ name }) => name === catalogName);
-  return CARTRIDGE_SHAPES.find((shape) => shape === entry?.shape) ?? "rifleCartridge";
+  return CARTRIDGE_SHAPES.find((shape) => shape === entry?.shape);
 };
 
 /**

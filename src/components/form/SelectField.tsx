@@ -35,6 +35,7 @@ type Props<Values extends FieldValues, Input, Value> = FieldProps<Values, Input>
   formatValue: (value: Value) => string | null;
   /** Opens the picker. Resolves with undefined when it is dismissed. */
   requestValue: (value: Value) => Promise<Value | undefined>;
+  onSelect?: (value: Value) => void;
   /** Adds a button that sets the value to null. */
   isClearable?: boolean;
   footer?: ReactNode;
@@ -46,6 +47,7 @@ export const SelectField = <Values extends FieldValues, Input, Value>({
   placeholder = "Not set",
   formatValue,
   requestValue,
+  onSelect,
   isClearable = false,
   ...frameProps
 }: Props<Values, Input, Value>) => {
@@ -57,6 +59,7 @@ export const SelectField = <Values extends FieldValues, Input, Value>({
     const selectedValue = await requestValue(value);
     if (selectedValue !== undefined) {
       onChange(selectedValue);
+      onSelect?.(selectedValue);
     }
   };
 

@@ -42,12 +42,20 @@ export const DateField = <Values extends FieldValues, Input>(
   );
 };
 
+type CaliberFieldProps = { suggestions: CaliberSuggestions; onSelect?: (caliber: string) => void };
+
 export const CaliberField = <Values extends FieldValues, Input>({
   suggestions,
+  onSelect,
   ...props
-}: Omit<FieldProps<Values, Input>, "label"> & { suggestions: CaliberSuggestions }) => {
+}: Omit<FieldProps<Values, Input>, "label"> & CaliberFieldProps) => {
   const { form, name } = props;
   const isEmpty = useWatch({ control: form.control, name }) === "";
+
+  const selectSuggestion = (caliber: string) => {
+    setFieldValue(form, name, caliber as PathValue<Values, typeof name>);
+    onSelect?.(caliber);
+  };
 
   return (
     <SelectField
@@ -55,14 +63,10 @@ export const CaliberField = <Values extends FieldValues, Input>({
       placeholder="Choose or type"
       formatValue={(caliber: string) => caliber || null}
       requestValue={(caliber) => requestCaliber(suggestions, caliber)}
+      onSelect={onSelect}
       footer={
         isEmpty && (
-          <SuggestionChips
-            suggestions={suggestions.calibers}
-            onSelect={(caliber) =>
-              setFieldValue(form, name, caliber as PathValue<Values, typeof name>)
-            }
-          />
+          <SuggestionChips suggestions={suggestions.calibers} onSelect={selectSuggestion} />
         )
       }
       {...props}

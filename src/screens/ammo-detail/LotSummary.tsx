@@ -12,7 +12,7 @@ import {
   StockMeter,
 } from "../../components";
 import { formatGrain, getProductName } from "../../domain/ammo-lot";
-import { getCartridgeShape } from "../../domain/caliber";
+import { findCartridgeShape } from "../../domain/caliber";
 import { formatDuration, USAGE_WINDOW_DAYS } from "../../domain/stock-forecast";
 import type { AmmoDetail } from "../../services/ammo/ammo-service";
 import { formatCount, formatRounds, pluralize } from "../../utils/format-number";
@@ -45,7 +45,11 @@ export const LotSummary = ({ detail: { lot, roundsFired, sessionCount, daysLeft 
           label="On hand"
           color={getStockColor(lot)}
         />
-        <Artwork name={getCartridgeShape(lot.caliber)} width={150} height={44} />
+        <Artwork
+          name={findCartridgeShape(lot.caliber) ?? "rifleCartridge"}
+          width={150}
+          height={44}
+        />
       </View>
       <StockMeter lot={lot} />
       {daysLeft !== null && (

@@ -55,7 +55,7 @@ export const FirearmForm = ({ title, firearmId, data, onSaved }: Props) => {
       onSave={(input) => firearms.saveFirearm(firearmId, input)}
       onSaved={(_result, input) => onSaved(getFirearmName(input))}
     >
-      <IdentityFields form={form} />
+      <IdentityFields form={form} isNew={data.firearm === null} />
       <RadioField form={form} name="type" label="Type" labelsByValue={FIREARM_TYPE_LABELS} />
       <SectionHeader title="Optional" className="mt-1" />
       <TextField form={form} name="nickname" nextName="serial" label="Nickname" />

@@ -83,3 +83,33 @@ it("still shows the result of a save once Firearm Detail has loaded", async () =
   await expectLabel("Total rounds: 0");
   await expectText("Glock 19 added.");
 });
+
+describe("after a rifle caliber is chosen", () => {
+  const chooseRifleCaliber = async () => {
+    await press(/^Caliber: /);
+    await press("5.56 NATO");
+  };
+
+  it("changes the default type to rifle", async () => {
+    await chooseRifleCaliber();
+
+    expect(await screen.findByRole("radio", { name: "Rifle" })).toBeChecked();
+  });
+
+  it("keeps a type that the owner has chosen", async () => {
+    await press("Other", "radio");
+
+    await chooseRifleCaliber();
+
+    expect(await screen.findByRole("radio", { name: "Other" })).toBeChecked();
+  });
+
+  it("keeps the type of a catalogue model", async () => {
+    await fill("Make", "glock 19");
+    await press(/^Glock 19, /);
+
+    await chooseRifleCaliber();
+
+    expect(await screen.findByRole("radio", { name: "Pistol" })).toBeChecked();
+  });
+});

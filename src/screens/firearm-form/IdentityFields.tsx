@@ -2,8 +2,10 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 
 import { CaliberField, TextField } from "../../components";
+import { type CartridgeShape, findCartridgeShape } from "../../domain/caliber";
 import type { CatalogModel } from "../../domain/model-catalog";
 import { type Form, setFieldValue } from "../../hooks/use-schema-form";
+import type { FirearmType } from "../../types/records";
 import type { FirearmFormValues, FirearmInput } from "../../validation/firearm-form";
 
 import { ModelSuggestions } from "./ModelSuggestions";
@@ -12,10 +14,16 @@ import { ModelSuggestions } from "./ModelSuggestions";
 const getModelCaliber = ({ calibers }: CatalogModel, currentCaliber: string): string =>
   calibers.find((caliber) => calibers.length === 1 || caliber === currentCaliber) ?? "";
 
-type Props = { form: Form<FirearmFormValues, FirearmInput> };
+const TYPES_BY_SHAPE: Record<CartridgeShape, FirearmType> = {
+  pistolCartridge: "pistol",
+  rifleCartridge: "rifle",
+  shotshell: "shotgun",
+};
+
+type Props = { form: Form<FirearmFormValues, FirearmInput>; isNew: boolean };
 
 /** Make, model and caliber, with type-ahead from the model catalogue. */
-export const IdentityFields = ({ form }: Props) => {
+export const IdentityFields = ({ form, isNew }: Props) => {
   const [searchField, setSearchField] = useState<"make" | "model" | null>(null);
   const [modelCalibers, setModelCalibers] = useState<string[]>([]);
 
@@ -28,6 +36,15 @@ export const IdentityFields = ({ form }: Props) => {
     setSearchField(null);
     Keyboard.dismiss();
   };
+  // Otherwise a rifle that the catalogue lacks would be saved with the default type.
+  const suggestType = (caliber: string) => {
+    const shape = findCartridgeShape(caliber);
+    const isTypeKnown = !isNew || modelCalibers.length > 0 || form.getFieldState("type").isDirty;
+    if (shape && !isTypeKnown) {
+      form.setValue("type", TYPES_BY_SHAPE[shape]);
+    }
+  };
+
   const suggestions = searchField && (
     <ModelSuggestions form={form} editedField={searchField} onSelect={applyModel} />
   );
@@ -55,6 +72,7 @@ export const IdentityFields = ({ form }: Props) => {
       <CaliberField
         form={form}
         name="caliber"
+        onSelect={suggestType}
         suggestions={{ calibers: modelCalibers, reason: "This model comes in it" }}
       />
     </>
