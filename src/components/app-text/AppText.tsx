@@ -1,5 +1,5 @@
 import type { Ref } from "react";
-import { Text, type TextInstance, type TextProps } from "react-native";
+import { PixelRatio, Platform, Text, type TextInstance, type TextProps } from "react-native";
 
 import { type ColorName, COLORS } from "../../theme/tokens";
 
@@ -19,10 +19,13 @@ const VARIANTS = {
   label: { className: "font-body text-label uppercase", maxScale: 2 },
 };
 
+const GLOW_RADIUS = 6;
+
 const GLOW_STYLE = {
   textShadowColor: `${COLORS.primary}59`,
   textShadowOffset: { width: 0, height: 0 },
-  textShadowRadius: 6,
+  // Android reads the radius in pixels, not in points.
+  textShadowRadius: GLOW_RADIUS * (Platform.OS === "android" ? PixelRatio.get() : 1),
 };
 
 export type TextVariant = keyof typeof VARIANTS;

@@ -20,7 +20,12 @@ const OverlayLayer = ({ children }: Props) => {
       onAccessibilityEscape={dismissOverlay}
       style={StyleSheet.absoluteFill}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      {/* The offset lets the keyboard cover the bottom inset that sheets and dialogs reserve. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        className="flex-1"
+      >
         <View className="flex-1" style={{ paddingTop: insets.top + 8 }}>
           <Pressable
             aria-hidden

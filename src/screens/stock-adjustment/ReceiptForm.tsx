@@ -1,4 +1,6 @@
+import { useState } from "react";
 import { Watch } from "react-hook-form";
+import { Keyboard } from "react-native";
 
 import { DateField, FormScreen, MoneyField, QuantityField } from "../../components";
 import { useNow } from "../../hooks/use-now";
@@ -18,6 +20,8 @@ export const ReceiptForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFo
   const receipt = data.adjustment;
   const { stock } = useServices();
   const now = useNow();
+  // Android sends no event for a keyboard that stays open, which would then cover Save.
+  const [hasAutoFocus] = useState(() => !receipt && !Keyboard.isVisible());
   const form = useSchemaForm(receiptFormSchema, () => ({
     quantity: String(receipt?.delta ?? ""),
     receivedOn: receipt?.receivedOn ?? toDateString(now),
@@ -50,7 +54,7 @@ export const ReceiptForm = ({ title, adjustmentKey, data, onDone }: AdjustmentFo
           <LotPreview data={data} delta={parseWholeNumber(text)} receivedOn={receivedOn} />
         )}
       />
-      <QuantityField form={form} name="quantity" label="Quantity" autoFocus={!receipt} />
+      <QuantityField form={form} name="quantity" label="Quantity" autoFocus={hasAutoFocus} />
       <DateField form={form} name="receivedOn" label="Date received" />
       <MoneyField
         form={form}
