@@ -28,7 +28,7 @@ export const BackupScreen = ({ navigation }: StackProps<"Backup">) => {
     if (result === "idle") {
       showToast("Sync finished.");
     } else if (result !== "off") {
-      showToast(`Not synced. ${SYNC_STATUS_TEXTS[result].label}.`, "error");
+      showToast(`${SYNC_STATUS_TEXTS[result].label}.`, "error");
     }
   };
 

@@ -8,6 +8,7 @@ import {
   RadioField,
 } from "../../components";
 import { DISPOSITION_LABELS, getFirearmName } from "../../domain/firearm";
+import { useIsPro } from "../../hooks/use-is-pro";
 import { useLeaveWithToast } from "../../hooks/use-leave-with-toast";
 import { useLiveQuery } from "../../hooks/use-live-query";
 import { useNow } from "../../hooks/use-now";
@@ -24,6 +25,7 @@ const DispositionForm = ({ firearm }: { firearm: Firearm }) => {
   const { firearms } = useServices();
   const leaveWithToast = useLeaveWithToast();
   const now = useNow();
+  const isPro = useIsPro();
   const form = useSchemaForm(dispositionFormSchema, () => ({
     disposition: firearm.disposition ?? "sold",
     dispositionOn: firearm.dispositionOn ?? toDateString(now),
@@ -41,8 +43,8 @@ const DispositionForm = ({ firearm }: { firearm: Firearm }) => {
       <Panel className="gap-1">
         <AppText variant="name">{getFirearmName(firearm)}</AppText>
         <AppText variant="meta" color="muted">
-          It keeps its history, but leaves your count, the pickers, reminders and the insured total.
-          You can bring it back.
+          It keeps its history, but leaves Home, new sessions, reminders and the insured total. You
+          can bring it back.{!isPro && " It still counts toward the free plan."}
         </AppText>
       </Panel>
       <RadioField

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import {
+  AppText,
   Button,
   PAGE_SCROLL_PROPS,
   ScheduleDisclaimer,
@@ -16,7 +17,8 @@ import { formatQuantity } from "../../utils/format-number";
 type Props = { schedules: CatalogSchedule[]; onDone: (schedules: CatalogSchedule[]) => void };
 
 const ScheduleSheet = ({ schedules, onDone }: Props) => {
-  const [checkedSchedules, setCheckedSchedules] = useState(schedules);
+  // Wear parts differ between models, so their schedules start unticked.
+  const [checkedSchedules, setCheckedSchedules] = useState(schedules.filter(({ part }) => !part));
   const checkedCount = checkedSchedules.length;
 
   return (
@@ -32,6 +34,9 @@ const ScheduleSheet = ({ schedules, onDone }: Props) => {
             onChange={() => setCheckedSchedules(toggleItem(checkedSchedules, schedule))}
           />
         ))}
+        <AppText variant="meta" color="muted" className="mt-1">
+          Until you first log the work, days count from when you got the firearm.
+        </AppText>
       </ScrollView>
       <View className="border-t border-divider px-4 py-2.5">
         <Button

@@ -3,14 +3,20 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { AppText, Artwork, Card, ReminderBadge } from "../../components";
-import { formatDisposition, getFirearmName, isOwned } from "../../domain/firearm";
+import { formatDisposition, getFirearmName, isOwned, maskSerial } from "../../domain/firearm";
 import type { FirearmOverview } from "../../services/firearms/firearm-service";
 import { formatDate } from "../../utils/format-date";
 import { formatCount, pluralize } from "../../utils/format-number";
+import { joinDetails } from "../../utils/format-text";
 
-type Props = { item: FirearmOverview };
+type Props = {
+  item: FirearmOverview;
+  /** Adds the masked serial, which tells two firearms of one name apart. */
+  showsSerial: boolean;
+};
 
-export const FirearmCard = memo(({ item: { firearm, lastCleaning, dueState } }: Props) => {
+export const FirearmCard = memo(({ item, showsSerial }: Props) => {
+  const { firearm, lastCleaning, dueState } = item;
   const navigation = useNavigation();
 
   return (
@@ -30,7 +36,10 @@ export const FirearmCard = memo(({ item: { firearm, lastCleaning, dueState } }: 
             {getFirearmName(firearm)}
           </AppText>
           <AppText variant="meta" color="muted" numberOfLines={2}>
-            {firearm.caliber}
+            {joinDetails(
+              firearm.caliber,
+              showsSerial && firearm.serial && maskSerial(firearm.serial),
+            )}
           </AppText>
           <View className="flex-row flex-wrap items-baseline gap-x-1.5">
             <AppText variant="heading" color="primary">

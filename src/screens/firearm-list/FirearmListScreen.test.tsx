@@ -10,8 +10,11 @@ import { createTestServices, saveFirearm } from "../../../test/support/test-serv
 
 beforeEach(async () => {
   const services = await createTestServices();
+  await services.entitlement.buyPro();
   await saveFirearm(services, { serial: "BKTX482" });
   await saveFirearm(services, { make: "Ruger", model: "10/22", caliber: ".22 LR", type: "rifle" });
+  await saveFirearm(services, { model: "34", serial: "AAA101" });
+  await saveFirearm(services, { model: "34", serial: "AAA202" });
   await renderApp(services.adapters);
   await openTab("Firearms");
 });
@@ -35,4 +38,9 @@ it("clears a search without matches", async () => {
   await press("Show all");
 
   await expectText("Glock 19");
+});
+
+it("shows masked serials only where two firearms share a name", async () => {
+  await expectText(/••••202/);
+  expectNoText(/••••482/);
 });

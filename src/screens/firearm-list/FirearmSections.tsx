@@ -9,8 +9,9 @@ import {
   PromptPanel,
   SectionHeader,
 } from "../../components";
-import { isOwned, matchesFirearm } from "../../domain/firearm";
+import { getFirearmName, isOwned, matchesFirearm } from "../../domain/firearm";
 import type { FirearmOverview } from "../../services/firearms/firearm-service";
+import { groupBy } from "../../utils/collections";
 
 import { FirearmCard } from "./FirearmCard";
 
@@ -19,6 +20,10 @@ type Props = { firearms: FirearmOverview[]; query: string; onChangeQuery: (query
 export const FirearmSections = memo(({ firearms, query, onChangeQuery }: Props) => {
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
+
+  const firearmsByName = groupBy(firearms, ({ firearm }) => getFirearmName(firearm));
+  const hasDuplicateName = ({ firearm }: FirearmOverview) =>
+    firearmsByName.get(getFirearmName(firearm))?.length !== 1;
 
   const matches = firearms.filter(({ firearm }) => matchesFirearm(firearm, query));
   const sections = [
@@ -55,7 +60,7 @@ export const FirearmSections = memo(({ firearms, query, onChangeQuery }: Props) 
         ) : null
       }
       keyExtractor={({ firearm }) => firearm.id}
-      renderItem={({ item }) => <FirearmCard item={item} />}
+      renderItem={({ item }) => <FirearmCard item={item} showsSerial={hasDuplicateName(item)} />}
       ListEmptyComponent={emptyState}
     />
   );

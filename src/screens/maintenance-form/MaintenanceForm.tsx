@@ -68,7 +68,7 @@ export const MaintenanceForm = ({ title, eventId, params, data }: Props) => {
       <RadioField form={form} name="kind" label="Kind" labelsByValue={MAINTENANCE_KIND_LABELS} />
       <PartField form={form} reminders={reminders} />
       <DateField form={form} name="date" label="Date" />
-      <ReminderChecklist form={form} reminders={reminders} />
+      <ReminderChecklist form={form} reminders={reminders} savedDate={event?.date} />
       <SectionHeader title="Optional" className="mt-1" />
       <TimeField form={form} />
       <MoneyField form={form} name="cost" label="Cost" unit={currency} />

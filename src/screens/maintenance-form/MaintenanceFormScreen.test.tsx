@@ -4,6 +4,7 @@ import {
   expectLabel,
   expectNoText,
   expectText,
+  fill,
   openFirearmDetail,
   openTab,
   pickDate,
@@ -77,4 +78,13 @@ it("makes a reminder overdue again when its cleaning is deleted", async () => {
   await press("Delete");
 
   await expectText("Overdue");
+});
+
+it("says when a part name matches no reminder", async () => {
+  await renderApp((await createOverdueLog(SPRING_REMINDER)).services.adapters);
+  await press("Log New spring for Glock 19");
+
+  await fill("Part name", "Recoil spring assembly");
+
+  await expectText("This resets no reminder. Yours are for: Recoil spring.");
 });

@@ -1,10 +1,11 @@
 import { useController, useWatch } from "react-hook-form";
 
-import { Card, FieldFrame, SuggestingField, ToggleRow } from "../../components";
+import { Card, FieldFrame, InlineMessage, SuggestingField, ToggleRow } from "../../components";
 import { matchesReminder } from "../../domain/maintenance";
 import type { ReminderStatus } from "../../domain/reminder-status";
 import { formatInterval } from "../../domain/reminder-text";
 import type { Form } from "../../hooks/use-schema-form";
+import type { DateString } from "../../types/records";
 import type { ReminderWithHistory } from "../../types/views";
 import { removeDuplicates, toggleItem } from "../../utils/collections";
 import { formatDate } from "../../utils/format-date";
@@ -36,36 +37,49 @@ export const PartField = (props: Props) => {
   );
 };
 
-export const ReminderChecklist = (props: Props) => {
+type ChecklistProps = Props & {
+  /** The stored date of the event that is being edited. */
+  savedDate?: DateString;
+};
+
+export const ReminderChecklist = ({ savedDate, ...props }: ChecklistProps) => {
   const { control } = props.form;
   const [kind, part, date] = useWatch({ control, name: ["kind", "part", "date"] });
   const {
     field: { value: skippedIds, onChange },
   } = useController({ control, name: "skippedReminderIds" });
-  const reminders = useFirearmReminders(props).filter((reminder) =>
-    matchesReminder({ kind, part }, reminder),
-  );
+  const kindReminders = useFirearmReminders(props).filter((reminder) => reminder.kind === kind);
+  const reminders = kindReminders.filter((reminder) => matchesReminder({ kind, part }, reminder));
+
+  const describeEffect = ({ lastDoneAt, ...reminder }: ReminderWithHistory) =>
+    lastDoneAt !== null && lastDoneAt > date && lastDoneAt !== savedDate
+      ? `Keeps counting from ${formatDate(lastDoneAt)}`
+      : formatInterval(reminder);
+
+  if (reminders.length === 0) {
+    const parts = removeDuplicates(kindReminders.map((reminder) => reminder.part)).join(", ");
+    return (
+      parts !== "" &&
+      part.trim() !== "" && (
+        <InlineMessage tone="muted" text={`This resets no reminder. Yours are for: ${parts}.`} />
+      )
+    );
+  }
 
   return (
-    reminders.length > 0 && (
-      <FieldFrame label="Saving resets">
-        <Card>
-          {reminders.map((reminder) => (
-            <ToggleRow
-              key={reminder.id}
-              role="checkbox"
-              label={reminder.title}
-              detail={
-                reminder.lastDoneAt !== null && reminder.lastDoneAt > date
-                  ? `Keeps counting from ${formatDate(reminder.lastDoneAt)}`
-                  : formatInterval(reminder)
-              }
-              isOn={!skippedIds.includes(reminder.id)}
-              onChange={() => onChange(toggleItem(skippedIds, reminder.id))}
-            />
-          ))}
-        </Card>
-      </FieldFrame>
-    )
+    <FieldFrame label="Saving resets">
+      <Card>
+        {reminders.map((reminder) => (
+          <ToggleRow
+            key={reminder.id}
+            role="checkbox"
+            label={reminder.title}
+            detail={describeEffect(reminder)}
+            isOn={!skippedIds.includes(reminder.id)}
+            onChange={() => onChange(toggleItem(skippedIds, reminder.id))}
+          />
+        ))}
+      </Card>
+    </FieldFrame>
   );
 };

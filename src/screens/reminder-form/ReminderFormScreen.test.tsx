@@ -1,3 +1,5 @@
+import { screen } from "@testing-library/react-native";
+
 import { expectText, fill, openFirearmDetail, press } from "../../../test/support/app-driver";
 import { createStockedLog } from "../../../test/support/stocked-log";
 
@@ -20,4 +22,13 @@ it("requires an interval for a custom schedule", async () => {
   await press("Save reminder");
 
   await expectText("Enter rounds, days or both");
+});
+
+it("keeps a custom schedule while a suggestion is selected", async () => {
+  await fill("Title", "Check optic battery");
+  await press("Replace recoil spring", "radio");
+
+  await press("Custom schedule", "radio");
+
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Check optic battery");
 });

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
@@ -12,13 +13,17 @@ type Props = { form: Form<ReminderFormValues, ReminderInput>; suggestions: Catal
 
 export const SchedulePicker = ({ form, suggestions }: Props) => {
   const catalogId = useWatch({ control: form.control, name: "catalogId" });
+  const [customValues, setCustomValues] = useState(toScheduleValues);
 
   const applySchedule = (schedule?: CatalogSchedule) => {
     const nextCatalogId = schedule?.id ?? null;
     if (nextCatalogId === catalogId) {
       return;
     }
-    const values = toScheduleValues(schedule);
+    if (catalogId === null) {
+      setCustomValues(form.getValues());
+    }
+    const values = schedule ? toScheduleValues(schedule) : customValues;
     form.clearErrors();
     setFieldValue(form, "catalogId", nextCatalogId);
     SCHEDULE_FIELDS.forEach((name) => setFieldValue(form, name, values[name]));

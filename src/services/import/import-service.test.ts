@@ -135,7 +135,6 @@ it("counts saved records toward the free limit", async () => {
 });
 
 it("adds nothing when it is cancelled midway", async () => {
-  const services = await createTestServices();
   await services.entitlement.buyPro();
   const lines = Array.from({ length: 150 }, (_, index) => `Brand ${index},9mm,50`);
   const preview = await previewLines(services, ["Brand,Caliber,Rounds", ...lines]);
