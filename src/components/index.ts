@@ -36,7 +36,7 @@ export {
 } from "./form/text-fields";
 export { TextField } from "./form/TextField";
 export { useGuardedSave } from "./form/use-guarded-save";
-export { type HistoryItem, HistoryList } from "./history-list/HistoryList";
+export { HistoryList } from "./history-list/HistoryList";
 export { HistoryRow } from "./history-row/HistoryRow";
 export { SessionRow } from "./history-row/SessionRow";
 export { Icon } from "./icon/Icon";

@@ -23,7 +23,7 @@ export const RadioChips = <Value extends string>({
         label={labelsByValue[option]}
         isSelected={option === value}
         onPress={() => onChange(option)}
-        className="min-w-[30%] grow"
+        className="min-w-[25%] grow"
       />
     ))}
   </View>

@@ -10,7 +10,7 @@ import { EmptyListMessage } from "../empty-list-message/EmptyListMessage";
 import { PAGE_SCROLL_PROPS } from "../screen/page-scroll-props";
 import { SectionHeader } from "../section-header/SectionHeader";
 
-export type HistoryItem = { id: string; date: DateValue; row: ReactElement };
+type HistoryItem = { id: string; date: DateValue; row: ReactElement };
 
 type Props = {
   header: ReactElement;

@@ -18,7 +18,7 @@ export const PreviewSummary = ({ preview, selectedCount }: Props) => {
     const labels = preview.missingFields.map((field) => getFieldLabel(kind, field)).join(", ");
     return (
       <InlineMessage
-        text={`No column found for: ${labels}. Tap a column below to say what it holds.`}
+        text={`No column found for: ${labels}. Under Columns, tap one to say what it holds.`}
       />
     );
   }
