@@ -122,3 +122,18 @@ test("sessions", async ({ app, capture }) => {
   await app.press(/^Firearm: /);
   await capture("firearm-sheet");
 });
+
+test("an edit that returns rounds to a recounted lot", async ({ app, capture }) => {
+  await app.press(/^Oak Ridge/);
+  await app.press(/^PMC/);
+  await app.press("Recount");
+  await app.fill("Rounds counted", "640");
+  await app.press("Save recount");
+  await app.expectText(/^Recount saved/);
+  await app.press("Back");
+  await app.press("Edit");
+  await app.press(/^Ammunition: PMC/);
+  await app.press(/^No tracked lot/);
+  await app.scrollTo(/gets its rounds back/);
+  await capture("session-form-recounted-lot");
+});

@@ -1,4 +1,4 @@
-import { test } from "../support/app-driver";
+import { createAppDriver, test } from "../support/app-driver";
 
 test("empty states", async ({ app, capture }) => {
   await app.launch();
@@ -59,4 +59,18 @@ test("failures", async ({ app, capture }) => {
   );
   await app.openTab("Firearms");
   await capture("loading");
+});
+
+// The `app` fixture would fail on the error that React logs.
+test("a screen that fails to render", async ({ capture, page }) => {
+  const app = createAppDriver(page);
+  await app.launch({ log: "demo" });
+  await app.expectLabel("Rounds on hand: 3,000");
+  await page.evaluate(() => {
+    Intl.NumberFormat = undefined;
+  });
+  await page.addStyleTag({ content: "#error-overlay, #error-toast { display: none !important }" });
+  await app.openTab("Ammo");
+  await app.expectText("Something went wrong");
+  await capture("render-error");
 });

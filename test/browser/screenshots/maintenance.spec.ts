@@ -7,6 +7,9 @@ test("maintenance and reminders", async ({ app, capture }) => {
   await app.press("Part replacement", "radio");
   await app.press("Save maintenance");
   await capture("maintenance-form-part");
+  await app.fill("Part name", "Extractor");
+  await app.scrollTo(/^This resets no reminder/);
+  await capture("maintenance-form-other-part");
   await app.press("Cleaning", "radio");
   await app.press("Save maintenance");
   await app.press(/^Log Storage check/);

@@ -81,3 +81,14 @@ test("settings and lock", async ({ app, capture, page }) => {
   await app.press("Delete everything");
   await app.expectText("All data deleted.");
 });
+
+test("a camera that does not start", async ({ app, capture, page }) => {
+  await app.launch({ log: "demo" });
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error("The camera is in use"));
+  });
+  await app.press("Repeat last");
+  await app.press("Add photo");
+  await app.expectText("The camera didn't start");
+  await capture("camera-failed");
+});
