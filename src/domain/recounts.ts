@@ -1,5 +1,5 @@
 import type { AmmoAdjustment, DateString } from "../types/records";
-import type { AmmoLotWithStock } from "../types/views";
+import type { AmmoLotWithStock, TimeRange } from "../types/views";
 import { toDateString } from "../utils/dates";
 
 /** What a receipt or recount becomes. Deleting one makes its `delta` 0. */
@@ -40,4 +40,14 @@ export const planAdjustment = (
   return laterRecount
     ? { laterRecount, recountChange: -delta, balanceChange: -savedDelta }
     : { laterRecount, recountChange: 0, balanceChange: delta - savedDelta };
+};
+
+/** Returns the times at which an adjustment has `laterRecount` as the first recount after it. */
+export const getRangeBeforeRecount = (
+  recounts: AmmoAdjustment[],
+  laterRecount: AmmoAdjustment | undefined,
+): TimeRange => {
+  const end = laterRecount?.at ?? Infinity;
+  const earlierRecounts = recounts.filter(({ at }) => at < end);
+  return { start: earlierRecounts.at(-1)?.at ?? -Infinity, end };
 };

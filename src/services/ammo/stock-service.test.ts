@@ -125,6 +125,25 @@ describe("a lot of 700 that was recounted to 1,200", () => {
     expect(await getQuantityOnHand(services, lot)).toBe(1_200);
   });
 
+  it("follows a correction of a receipt that is dated on the recount's day", async () => {
+    const receipt = await saveReceipt(services, lot.id, {
+      quantity: 5_000,
+      receivedOn: "2026-10-15",
+    });
+
+    await saveReceipt(services, lot.id, { ...receipt, quantity: 500 });
+
+    expect(await getQuantityOnHand(services, lot)).toBe(1_700);
+  });
+
+  it("keeps its count when the first receipt's date passes the recount and returns", async () => {
+    await saveAmmoLot(services, { ...lot, receivedOn: "2026-10-18" });
+
+    await saveAmmoLot(services, lot);
+
+    expect(await getQuantityOnHand(services, lot)).toBe(1_200);
+  });
+
   it("keeps a second recount when the first is deleted", async () => {
     await saveRecount(services, lot.id, { quantity: 1_150 });
 

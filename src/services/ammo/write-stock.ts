@@ -10,11 +10,15 @@ import { findAmmoLot, findFirstReceiptId, upsertAmmoLot } from "../../database/t
 import { normalizeCaliber } from "../../domain/caliber";
 import { assertNotInFuture } from "../../domain/date-rules";
 import { exceedsStock } from "../../domain/inventory";
-import { type AdjustmentChange, planAdjustment } from "../../domain/recounts";
+import {
+  type AdjustmentChange,
+  getRangeBeforeRecount,
+  planAdjustment,
+} from "../../domain/recounts";
 import type { SqlExecutor } from "../../types/adapters";
 import type { CryptoAdapter } from "../../types/crypto";
 import type { AmmoAdjustment, DateString, Timestamp } from "../../types/records";
-import type { AmmoLotWithStock } from "../../types/views";
+import type { AmmoLotWithStock, TimeRange } from "../../types/views";
 import { parseDateString, toDateString } from "../../utils/dates";
 import { UserFacingError } from "../../utils/errors";
 import { formatRounds } from "../../utils/format-number";
@@ -42,12 +46,15 @@ const assertCorrectionAllowed = (lot: AmmoLotWithStock, delta: number): void => 
 
 type PendingAdjustment = AdjustmentChange & { lot: AmmoLotWithStock; saved: AmmoAdjustment | null };
 
-/** Precedes every write of a receipt or recount: checks the stock, and updates a later recount. */
+/**
+ * Precedes every write of a receipt or recount: checks the stock, and updates a later recount.
+ * Resolves with the range for its `at`, from which the next change finds that same recount.
+ */
 export const prepareAdjustment = async (
   sql: SqlExecutor,
   now: Timestamp,
   { lot, saved, ...change }: PendingAdjustment,
-): Promise<void> => {
+): Promise<TimeRange> => {
   const recounts = await listRecounts(sql, lot.id);
   const { laterRecount, recountChange, balanceChange } = planAdjustment(recounts, saved, change);
   assertCorrectionAllowed(lot, balanceChange);
@@ -58,6 +65,7 @@ export const prepareAdjustment = async (
       laterRecount.delta + recountChange,
     );
   }
+  return getRangeBeforeRecount(recounts, laterRecount);
 };
 
 /** A back-dated receipt sorts before that day's sessions in the adjustment log. */
@@ -76,19 +84,26 @@ export const writeReceipt = async (
     { field: "receivedOn", date: receivedOn, savedDate: saved?.receivedOn },
     write.now,
   );
-  await prepareAdjustment(sql, write.now, { lot, saved, delta: quantity, receivedOn });
+  const { start, end } = await prepareAdjustment(sql, write.now, {
+    lot,
+    saved,
+    delta: quantity,
+    receivedOn,
+  });
 
   if (quantity === 0) {
     await markAdjustmentDeleted(sql, write);
     return;
   }
+  const receiptTime =
+    saved?.receivedOn === receivedOn ? saved.at : getReceiptTime(receivedOn, write.now);
   await upsertAdjustment(sql, write, {
     lotId: lot.id,
     reason: "received",
     delta: quantity,
     totalCost,
     receivedOn,
-    at: saved?.receivedOn === receivedOn ? saved.at : getReceiptTime(receivedOn, write.now),
+    at: Math.min(Math.max(receiptTime, start), end - 1),
   });
 };
 
