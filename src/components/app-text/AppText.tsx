@@ -47,8 +47,10 @@ export const AppText = ({
 }: Props) => (
   <Text
     className={`${VARIANTS[variant].className} ${className}`}
-    style={[{ color: COLORS[color] }, hasGlow && GLOW_STYLE]}
+
     maxFontSizeMultiplier={VARIANTS[variant].maxScale}
     {...textProps}
+    // Last, because a list passes its own `style` to its empty component.
+    style={[{ color: COLORS[color] }, hasGlow && GLOW_STYLE]}
   />
 );
