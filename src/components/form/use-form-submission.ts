@@ -33,7 +33,7 @@ export const useFormSubmission = <Values extends FieldValues, Input, Result>({
 }: SubmissionOptions<Values, Input, Result>): Submission => {
   const showFailure = useShowFailure();
   const { isDirty } = useFormState({ control: form.control });
-  const { isSaving, saveOnce, markFinished } = useGuardedSave(isDirty, confirmDiscard);
+  const { isSaving, runSaveOnce, markFinished } = useGuardedSave(isDirty, confirmDiscard);
 
   const showSaveError = (error: unknown): void => {
     if (error instanceof UserFacingError && error.field) {
@@ -49,7 +49,7 @@ export const useFormSubmission = <Values extends FieldValues, Input, Result>({
   };
 
   const saveInput = (input: Input): Promise<void> =>
-    saveOnce(
+    runSaveOnce(
       () => onSave(input),
       (result) => onSaved(result, input),
     ).catch(showSaveError);

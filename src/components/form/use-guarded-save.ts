@@ -6,7 +6,7 @@ import { clearToast } from "../../hooks/toast-store";
 type GuardedSave = {
   isSaving: boolean;
   /** Does nothing while a save is running or after one has succeeded. */
-  saveOnce: <Result>(
+  runSaveOnce: <Result>(
     saveChanges: () => Promise<Result>,
     onSaved: (result: Result) => void,
   ) => Promise<void>;
@@ -35,7 +35,7 @@ export const useGuardedSave = (
     phaseRef.current = "finished";
   };
 
-  const saveOnce: GuardedSave["saveOnce"] = async (saveChanges, onSaved) => {
+  const runSaveOnce: GuardedSave["runSaveOnce"] = async (saveChanges, onSaved) => {
     if (phaseRef.current !== "editing") {
       return;
     }
@@ -54,5 +54,5 @@ export const useGuardedSave = (
     }
   };
 
-  return { isSaving, saveOnce, markFinished };
+  return { isSaving, runSaveOnce, markFinished };
 };

@@ -22,7 +22,7 @@ export const BackupScreen = ({ navigation }: StackProps<"Backup">) => {
   const isPro = useIsPro();
 
   // The status panel may be scrolled out of view, and iOS does not announce its changes.
-  const syncNow = async () => {
+  const runFullSync = async () => {
     await sync.requestSync("full");
     const result = getSyncStatus(sync.store.getState(), isPro);
     if (result === "idle") {
@@ -73,7 +73,7 @@ export const BackupScreen = ({ navigation }: StackProps<"Backup">) => {
             icon="sync"
             label="Sync now"
             isDisabled={status === "syncing"}
-            onPress={() => runAction(syncNow)}
+            onPress={() => runAction(runFullSync)}
             className="grow"
           />
         );

@@ -51,10 +51,10 @@ export const useImportSubmission = (hasChanges: boolean): ImportSubmission => {
       isDestructive: true,
     });
 
-  const { saveOnce } = useGuardedSave(hasChanges, confirmDiscard);
+  const { runSaveOnce } = useGuardedSave(hasChanges, confirmDiscard);
 
   const submitImport: ImportSubmission["submitImport"] = (preview, selection) =>
-    saveOnce(
+    runSaveOnce(
       () => trackTask((onProgress) => csvImport.importRecords(preview, { selection, onProgress })),
       (addedCount) => {
         showToast(formatResult(preview, addedCount));

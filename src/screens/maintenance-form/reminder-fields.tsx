@@ -20,9 +20,12 @@ const useFirearmReminders = ({ form, reminders }: Props): ReminderWithHistory[] 
     .filter((reminder) => reminder.firearmId === firearmId);
 };
 
+const listPartNames = (reminders: ReminderWithHistory[]): string[] =>
+  removeDuplicates(reminders.flatMap(({ part }) => part ?? []));
+
 export const PartField = (props: Props) => {
   const kind = useWatch({ control: props.form.control, name: "kind" });
-  const parts = removeDuplicates(useFirearmReminders(props).flatMap(({ part }) => part ?? []));
+  const parts = listPartNames(useFirearmReminders(props));
 
   return (
     kind === "partReplacement" && (
@@ -57,7 +60,7 @@ export const ReminderChecklist = ({ savedDate, ...props }: ChecklistProps) => {
       : formatInterval(reminder);
 
   if (reminders.length === 0) {
-    const parts = removeDuplicates(kindReminders.map((reminder) => reminder.part)).join(", ");
+    const parts = listPartNames(kindReminders).join(", ");
     return (
       parts !== "" &&
       part.trim() !== "" && (

@@ -1,13 +1,13 @@
 import { createStockedLog } from "../../../test/support/stocked-log";
 import { saveEvent, saveReminder, toTimestamp } from "../../../test/support/test-services";
 
-const reconcileAndList = async ({ notifications, adapters }) => {
+const reconcileNotifications = async ({ notifications, adapters }) => {
   await notifications.reconcileSchedule();
   return adapters.notifications;
 };
 
 const listFireTimes = async (services) =>
-  (await reconcileAndList(services)).listScheduled().map(({ fireAt }) => fireAt);
+  (await reconcileNotifications(services)).listScheduled().map(({ fireAt }) => fireAt);
 
 it.each([
   ["America/Denver", 17, "2026-11-01T09:00-07:00"],
@@ -27,7 +27,7 @@ it.each([
 it("moves the notification when the work is logged", async () => {
   const { services, firearm } = await createStockedLog();
   await saveReminder(services, { firearmId: firearm.id, everyDays: 30 });
-  await reconcileAndList(services);
+  await reconcileNotifications(services);
   services.adapters.clock.setTime("2026-10-20T12:00");
 
   await saveEvent(services, { firearmId: firearm.id });
@@ -38,7 +38,7 @@ it("moves the notification when the work is logged", async () => {
 it("cancels the notification of a deleted firearm", async () => {
   const { services, firearm } = await createStockedLog();
   await saveReminder(services, { firearmId: firearm.id, everyDays: 30 });
-  await reconcileAndList(services);
+  await reconcileNotifications(services);
 
   await services.firearms.deleteFirearm(firearm.id);
 
@@ -64,7 +64,7 @@ it("notifies once, not again on later saves", async () => {
   await logRounds(210);
   await logRounds(50);
 
-  expect((await reconcileAndList(services)).listDelivered()).toHaveLength(1);
+  expect((await reconcileNotifications(services)).listDelivered()).toHaveLength(1);
 });
 
 it("keeps the firearm and the reminder's title off the lock screen", async () => {
@@ -72,7 +72,7 @@ it("keeps the firearm and the reminder's title off the lock screen", async () =>
 
   await saveReminder(services, { firearmId: firearm.id, title: "Clean the Glock", everyDays: 30 });
 
-  expect((await reconcileAndList(services)).listScheduled()).toMatchObject([
+  expect((await reconcileNotifications(services)).listScheduled()).toMatchObject([
     { title: "Cleaning is due", body: "Open RangeTally for the details." },
   ]);
 });
@@ -84,7 +84,7 @@ it("shows a due reminder in the app without notifying when permission is denied"
 
   await logRounds(210);
 
-  expect((await reconcileAndList(services)).listDelivered()).toEqual([]);
+  expect((await reconcileNotifications(services)).listDelivered()).toEqual([]);
   expect((await services.home.loadHome()).dueReminders).toHaveLength(1);
 });
 
