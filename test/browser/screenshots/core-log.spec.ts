@@ -48,6 +48,9 @@ test("ammunition", async ({ app, capture }) => {
   await capture("ammo-detail-adjustments");
   await app.press(/^Received, /);
   await capture("receipt-form-recounted");
+  await app.press("Delete receipt");
+  await capture("receipt-delete-dialog");
+  await app.press("Cancel");
   await app.press("Back");
   await app.press("Back");
   await app.press("Add ammunition");

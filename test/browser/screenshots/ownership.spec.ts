@@ -26,3 +26,16 @@ test("repeating a session with a sold firearm", async ({ app, capture }) => {
   await app.press("Repeat this session");
   await capture("session-form-sold-firearm");
 });
+
+test("two firearms of one name", async ({ app, capture }) => {
+  await app.launch({ log: "demo" });
+  await app.openTab("Firearms");
+  await app.press("Add firearm");
+  await app.fill("Make", "glock 19");
+  await app.press(/^Glock 19 Gen 5, /);
+  await app.fill("Serial", "DEMO0917");
+  await app.press("Save firearm");
+  await app.expectLabel("Total rounds: 0");
+  await app.press("Back");
+  await capture("firearms-same-name");
+});
