@@ -5,6 +5,7 @@ import {
   expectNoText,
   expectText,
   fill,
+  leaveAppFor,
   press,
   renderApp,
   setAppState,
@@ -23,12 +24,6 @@ const renderUnlockedApp = async () => {
   await expectLabel("Rounds on hand: 500");
   adapters.authentication.setOutcome("failure");
   return adapters;
-};
-
-const leaveAppFor = async (adapters, durationMs) => {
-  await setAppState("background");
-  adapters.clock.advanceBy(durationMs);
-  await setAppState("active");
 };
 
 it("shows nothing at launch, not even for a tapped notification", async () => {

@@ -5,24 +5,16 @@ import {
   expectNoText,
   expectText,
   fill,
+  leaveAppFor,
+  openSessionForm,
   press,
-  renderApp,
-  setAppState,
 } from "../../test/support/app-driver";
 import { createStockedLog } from "../../test/support/stocked-log";
 
 const pressSystemBack = () => act(() => DeviceEventEmitter.emit("hardwareBackPress"));
 
-const openSessionForm = async (settings = {}) => {
-  const { services } = await createStockedLog();
-  await services.settings.updateSettings(settings);
-  await renderApp(services.adapters);
-  await press("Log session");
-  return services.adapters;
-};
-
 it("closes a sheet and keeps the screen beneath it", async () => {
-  await openSessionForm();
+  await openSessionForm((await createStockedLog()).services.adapters);
   await press(/^Ammunition/);
 
   await pressSystemBack();
@@ -32,7 +24,7 @@ it("closes a sheet and keeps the screen beneath it", async () => {
 });
 
 it("asks before discarding a changed form", async () => {
-  await openSessionForm();
+  await openSessionForm((await createStockedLog()).services.adapters);
   await fill("Rounds", "75");
 
   await pressSystemBack();
@@ -42,11 +34,11 @@ it("asks before discarding a changed form", async () => {
 
 it("leaves the app instead of navigating while it is locked", async () => {
   const exitApp = jest.spyOn(BackHandler, "exitApp").mockImplementation();
-  const { authentication, clock } = await openSessionForm({ isAppLockOn: true });
-  authentication.setOutcome("failure");
-  await setAppState("background");
-  clock.advanceBy(60_000);
-  await setAppState("active");
+  const { settings, adapters } = (await createStockedLog()).services;
+  await settings.updateSettings({ isAppLockOn: true });
+  await openSessionForm(adapters);
+  adapters.authentication.setOutcome("failure");
+  await leaveAppFor(adapters, 60_000);
 
   await pressSystemBack();
 

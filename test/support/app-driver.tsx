@@ -46,6 +46,12 @@ export const setAppState = (state) =>
     appStateListeners.forEach((listener) => listener(state));
   });
 
+export const leaveAppFor = async (adapters, durationMs) => {
+  await setAppState("background");
+  adapters.clock.advanceBy(durationMs);
+  await setAppState("active");
+};
+
 export const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 export const expectNoText = (text) => expect(screen.queryByText(text)).not.toBeOnTheScreen();
@@ -69,4 +75,9 @@ export const openSettingsRow = async (adapters, name) => {
   await renderApp(adapters);
   await press("Settings");
   await press(name);
+};
+
+export const openSessionForm = async (adapters) => {
+  await renderApp(adapters);
+  await press("Log session");
 };

@@ -11,14 +11,10 @@ import {
 import { createStockedLog } from "../../../test/support/stocked-log";
 import { saveEvent, saveFirearm } from "../../../test/support/test-services";
 
-const openDetail = async (services) => {
-  await openFirearmDetail(services.adapters);
-};
-
 it("masks the serial until it is revealed", async () => {
   const { services, firearm } = await createStockedLog();
   await saveFirearm(services, { ...firearm, serial: "BKXY482" });
-  await openDetail(services);
+  await openFirearmDetail(services.adapters);
   await expectText("••••482");
 
   await press("Show serial");
@@ -31,7 +27,7 @@ it("loads older sessions on request", async () => {
   for (let index = 0; index < 9; index += 1) {
     await logRounds(10, { location: `Range ${index}` });
   }
-  await openDetail(services);
+  await openFirearmDetail(services.adapters);
   await expectText("Range 1");
   expectNoText("Range 0");
 
@@ -43,7 +39,7 @@ it("loads older sessions on request", async () => {
 it("marks the firearm's session lines after it is deleted", async () => {
   const { services, logRounds } = await createStockedLog();
   await logRounds(150);
-  await openDetail(services);
+  await openFirearmDetail(services.adapters);
 
   await press("Delete firearm");
   await press("Delete");

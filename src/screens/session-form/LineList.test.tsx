@@ -3,17 +3,13 @@ import {
   expectNoText,
   expectText,
   fill,
+  openSessionForm,
   pickDate,
   press,
   renderApp,
 } from "../../../test/support/app-driver";
 import { createStockedLog } from "../../../test/support/stocked-log";
 import { saveFirearm, saveRecount, saveSession } from "../../../test/support/test-services";
-
-const openNewSession = async (services) => {
-  await renderApp(services.adapters);
-  await press("Log session");
-};
 
 const createLogWithSoldFirearm = async () => {
   const { services } = await createStockedLog();
@@ -27,7 +23,7 @@ const createLogWithSoldFirearm = async () => {
 };
 
 it("does not offer a sold firearm for a session today", async () => {
-  await openNewSession(await createLogWithSoldFirearm());
+  await openSessionForm((await createLogWithSoldFirearm()).adapters);
 
   await press(/^Firearm: /);
 
@@ -35,7 +31,7 @@ it("does not offer a sold firearm for a session today", async () => {
 });
 
 it("offers a sold firearm for a session before the sale", async () => {
-  await openNewSession(await createLogWithSoldFirearm());
+  await openSessionForm((await createLogWithSoldFirearm()).adapters);
   await pickDate(/^Date and time/, "2026-10-03 10:00");
 
   await press(/^Firearm: /);
@@ -46,7 +42,7 @@ it("offers a sold firearm for a session before the sale", async () => {
 it("adds a line for a firearm that is created from the picker", async () => {
   const { services } = await createStockedLog();
   await saveFirearm(services, { model: "17" });
-  await openNewSession(services);
+  await openSessionForm(services.adapters);
   await press("Add firearm or lot");
   await press("New firearm");
   await fill("Make", "glock 26");

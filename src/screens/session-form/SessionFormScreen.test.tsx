@@ -5,6 +5,7 @@ import {
   expectNoText,
   expectText,
   fill,
+  openSessionForm,
   pickDate,
   press,
   renderApp,
@@ -16,11 +17,6 @@ import {
   saveRecount,
   saveSession,
 } from "../../../test/support/test-services";
-
-const openForm = async (services) => {
-  await renderApp(services.adapters);
-  await press("Log session");
-};
 
 it("repeats the last session in two taps", async () => {
   const { services, logRounds } = await createStockedLog({ quantity: 500 });
@@ -45,7 +41,7 @@ it("previews an edit without deducting the saved rounds twice", async () => {
 });
 
 it("adds up the round chips", async () => {
-  await openForm((await createStockedLog({ quantity: 500 })).services);
+  await openSessionForm((await createStockedLog({ quantity: 500 })).services.adapters);
 
   await press("Add 50 rounds");
   await press("Add 25 rounds");
@@ -58,7 +54,7 @@ it("preselects the lot last used with the firearm", async () => {
   await saveAmmoLot(services, { brand: "CCI", receivedOn: "2026-01-01" });
   await logRounds(10);
 
-  await openForm(services);
+  await openSessionForm(services.adapters);
 
   await expectLabel("Ammunition: Federal");
 });
@@ -66,7 +62,7 @@ it("preselects the lot last used with the firearm", async () => {
 it("asks for a lot when several fit and none was used yet", async () => {
   const { services } = await createStockedLog();
   await saveAmmoLot(services, { brand: "CCI" });
-  await openForm(services);
+  await openSessionForm(services.adapters);
   await fill("Rounds", "10");
 
   await press("Save session");
@@ -75,7 +71,7 @@ it("asks for a lot when several fit and none was used yet", async () => {
 });
 
 it("keeps the form while stock is added from a blocked line", async () => {
-  await openForm((await createStockedLog({ quantity: 50 })).services);
+  await openSessionForm((await createStockedLog({ quantity: 50 })).services.adapters);
   await fill("Rounds", "60");
   await press("Save session");
 
@@ -88,7 +84,7 @@ it("keeps the form while stock is added from a blocked line", async () => {
 });
 
 it("selects a lot that was created from the line", async () => {
-  await openForm((await createStockedLog()).services);
+  await openSessionForm((await createStockedLog()).services.adapters);
   await press(/^Ammunition/);
 
   await press("New lot");
@@ -100,7 +96,7 @@ it("selects a lot that was created from the line", async () => {
 });
 
 it("keeps the other line's values when a line is removed", async () => {
-  await openForm((await createStockedLog({ quantity: 500 })).services);
+  await openSessionForm((await createStockedLog({ quantity: 500 })).services.adapters);
   await fill("Rounds", "30");
   await press("Add firearm or lot");
 
@@ -112,7 +108,7 @@ it("keeps the other line's values when a line is removed", async () => {
 it("explains Also fires instead of offering a lot of another caliber", async () => {
   const { services, firearm } = await createStockedLog({ caliber: ".38 Special" });
   await saveFirearm(services, { ...firearm, caliber: ".357 Magnum" });
-  await openForm(services);
+  await openSessionForm(services.adapters);
 
   await press(/^Ammunition/);
 
@@ -123,7 +119,7 @@ it("explains Also fires instead of offering a lot of another caliber", async () 
 it("offers no tracked lot for a session dated before a recount", async () => {
   const { services, lot } = await createStockedLog({ quantity: 500 });
   await saveRecount(services, lot.id, { quantity: 350 });
-  await openForm(services);
+  await openSessionForm(services.adapters);
   await fill("Rounds", "150");
 
   await pickDate(/^Date and time/, "2026-10-14 10:00");
@@ -134,7 +130,7 @@ it("offers no tracked lot for a session dated before a recount", async () => {
 
 it("keeps the input when the disk is full", async () => {
   const { services } = await createStockedLog();
-  await openForm(services);
+  await openSessionForm(services.adapters);
   await fill("Rounds", "150");
   services.adapters.database.failNext("COMMIT", "database or disk is full");
 
@@ -146,7 +142,7 @@ it("keeps the input when the disk is full", async () => {
 
 it("deducts once when a failed save is retried", async () => {
   const { services } = await createStockedLog({ quantity: 500 });
-  await openForm(services);
+  await openSessionForm(services.adapters);
   await fill("Rounds", "150");
   services.adapters.database.failNext("INSERT INTO ammoAdjustments");
   await press("Save session");
@@ -186,7 +182,7 @@ it("previews each remaining line's own lot after the first line is removed", asy
 });
 
 it("warns when the session is dated before the lot was received", async () => {
-  await openForm((await createStockedLog({ receivedOn: "2026-10-01" })).services);
+  await openSessionForm((await createStockedLog({ receivedOn: "2026-10-01" })).services.adapters);
   await fill("Rounds", "50");
 
   await pickDate(/^Date and time/, "2026-09-20 10:00");
